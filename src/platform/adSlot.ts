@@ -1,0 +1,5 @@
+export interface AdSlotProps {
+  onDismiss(): void;
+  onReport(): void;
+  onOpenPremium(): void;
+}

@@ -1,0 +1,12 @@
+/** Stores strings durably. Each value must stay below 1 MB. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  /** Returns one entry per key, with `null` for a missing key. */
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  /** Writes all entries in one transaction. */
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+}
