@@ -1,0 +1,886 @@
+# Assembled from server/openapi/*.yaml by `npm run generate:api`. Edit those files.
+openapi: 3.0.3
+info:
+  title: Jalon API
+  version: 1.0.0
+  description: |
+    `x-access` says who may call an operation: `public`, `optional` (a token is read if present),
+    `user` (any signed-in account), `recruiter` or `editor`.
+
+    A write outside `/auth` may carry an `Idempotency-Key` header of at most 100 characters.
+    A replay returns the first successful response; the same key with another request gets 422.
+
+    Every response has `X-Server-Time` (Unix milliseconds) and `X-Request-Id`.
+paths:
+  /me:
+    get:
+      operationId: getMe
+      summary: Returns the signed-in user.
+      x-access: user
+      responses:
+        "200":
+          description: The user.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/User"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - account
+      security:
+        - bearer: []
+    patch:
+      operationId: updateMe
+      summary: Changes the given profile fields.
+      x-access: user
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ProfileUpdate"
+            example:
+              displayName: Inès Marchal
+              studyLevel: businessSchool
+              city: Lyon
+              targetExam: TOEIC
+              acceptTerms: true
+      responses:
+        "200":
+          description: The updated user.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/User"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - account
+      security:
+        - bearer: []
+  /auth/code/request:
+    post:
+      operationId: requestCode
+      summary: Mails a six-digit sign-in code.
+      description: Errors are 422 `invalidEmail`, 429 `tooManyCodeRequests` and 503 `mailUnavailable`.
+      x-access: public
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CodeRequest"
+            example:
+              email: ines@example.com
+              language: fr
+      responses:
+        "204":
+          description: The code was mailed.
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - auth
+      security: []
+  /auth/code/verify:
+    post:
+      operationId: verifyCode
+      summary: Exchanges a code for a session, and creates the account on first use.
+      description: |
+        Errors are 401 `wrongCode` (with `remainingAttemptCount`), 429 `tooManyWrongCodes` (with `Retry-After`),
+        and 403 `accountClosed` or `accountSuspended`.
+      x-access: public
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CodeVerification"
+            example:
+              email: ines@example.com
+              code: "482917"
+      responses:
+        "200":
+          description: Signed in.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - auth
+      security: []
+  /auth/passkey/challenge:
+    post:
+      operationId: createPasskeyChallenge
+      summary: Starts a passkey sign-in.
+      x-access: public
+      responses:
+        "200":
+          description: WebAuthn request options.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PasskeyChallenge"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - auth
+      security: []
+  /auth/passkey/verify:
+    post:
+      operationId: verifyPasskey
+      summary: Exchanges a passkey assertion for a session.
+      description: Errors are 422 `passkeyRejected`, and 403 `accountClosed` or `accountSuspended`.
+      x-access: public
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasskeyResponse"
+            example:
+              challengeId: 0194a1b2-7c3d-7e4f-8a5b-6c7d8e9f0a1b
+              credential:
+                id: AQID
+                type: public-key
+      responses:
+        "200":
+          description: Signed in.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - auth
+      security: []
+  /auth/passkey/registration/challenge:
+    post:
+      operationId: createPasskeyRegistrationChallenge
+      summary: Starts the creation of a passkey for the signed-in user.
+      x-access: user
+      responses:
+        "200":
+          description: WebAuthn creation options.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PasskeyChallenge"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - auth
+      security:
+        - bearer: []
+  /auth/passkey/registration/verify:
+    post:
+      operationId: registerPasskey
+      summary: Stores a new passkey; 422 `passkeyRejected` if it does not verify.
+      x-access: user
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasskeyResponse"
+            example:
+              challengeId: 0194a1b2-7c3d-7e4f-8a5b-6c7d8e9f0a1b
+              credential:
+                id: AQID
+                type: public-key
+              name: iPhone
+      responses:
+        "201":
+          description: Stored.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Passkey"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - auth
+      security:
+        - bearer: []
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      summary: Revokes the current session.
+      x-access: user
+      responses:
+        "204":
+          description: Revoked.
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - auth
+      security:
+        - bearer: []
+  /me/passkeys:
+    get:
+      operationId: listPasskeys
+      summary: Lists the user's passkeys.
+      x-access: user
+      responses:
+        "200":
+          description: Oldest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Passkey"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - auth
+      security:
+        - bearer: []
+  /me/passkeys/{id}:
+    delete:
+      operationId: deletePasskey
+      summary: Removes one of the user's passkeys.
+      x-access: user
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: Removed.
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - auth
+      security:
+        - bearer: []
+  /.well-known/apple-app-site-association:
+    get:
+      operationId: getAppleAppSiteAssociation
+      summary: Associates this domain's passkeys with the iOS app.
+      x-access: public
+      responses:
+        "200":
+          description: The association file.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: true
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - auth
+      security: []
+  /.well-known/assetlinks.json:
+    get:
+      operationId: getAndroidAssetLinks
+      summary: Associates this domain's passkeys with the Android app.
+      x-access: public
+      responses:
+        "200":
+          description: The statement list.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  type: object
+                  additionalProperties: true
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - auth
+      security: []
+  /home:
+    get:
+      operationId: getHome
+      summary: Returns all that Home shows, and counts today toward the streak.
+      x-access: user
+      responses:
+        "200":
+          description: The Home summary.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Home"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - home
+      security:
+        - bearer: []
+  /media:
+    post:
+      operationId: uploadMedia
+      summary: Stores an image, or an audio file for an editor.
+      description: |
+        Images are JPEG or PNG of at most 5 MB and 25 megapixels; they are stored upright, resized and without metadata.
+        Audio is MP3 or M4A of at most 50 MB. The type is read from the content.
+        Errors are 413 `imageTooLarge` or `payloadTooLarge`, 422 `unsupportedMediaType`, `imageTooManyPixels`
+        or `imageUnreadable`, and 429 `tooManyUploads`.
+      x-access: user
+      x-upload-limit: 52428800
+      parameters:
+        - name: visibility
+          in: query
+          description: Only its owner can read a private file. The default is `private`.
+          schema:
+            $ref: "#/components/schemas/MediaVisibility"
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - file
+              properties:
+                file:
+                  type: string
+                  format: binary
+            example:
+              file: photo.jpg
+      responses:
+        "201":
+          description: Stored.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Media"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - media
+      security:
+        - bearer: []
+  /media/{id}:
+    get:
+      operationId: getMedia
+      summary: Serves a stored file, with Range support.
+      x-access: optional
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: thumbnail
+          in: query
+          description: For an image, serves the copy of at most 640 pixels a side.
+          schema:
+            type: boolean
+      responses:
+        "200":
+          description: The file.
+          content:
+            "*/*":
+              schema:
+                type: string
+                format: binary
+        "206":
+          description: The requested range.
+          content:
+            "*/*":
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - media
+      security:
+        - {}
+        - bearer: []
+  /healthz:
+    get:
+      operationId: getLiveness
+      summary: Reports that the process is running.
+      x-access: public
+      responses:
+        "200":
+          description: Running.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Health"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - system
+      security: []
+  /readyz:
+    get:
+      operationId: getReadiness
+      summary: Reports that PostgreSQL answers; 503 `databaseUnavailable` otherwise.
+      x-access: public
+      responses:
+        "200":
+          description: Ready.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Health"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - system
+      security: []
+  /openapi.json:
+    get:
+      operationId: getOpenApiDocument
+      summary: Returns this document.
+      x-access: public
+      responses:
+        "200":
+          description: The OpenAPI document.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: true
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - system
+      security: []
+  /events:
+    get:
+      operationId: streamEvents
+      summary: Opens the WebSocket for live updates.
+      description: |
+        The server sends `{"topic": "..."}` when the data behind a topic changes, and the client reads it again.
+        The user's own topics need no subscription. For a public one, send `{"subscribe": "threads/<id>"}`,
+        and `{"unsubscribe": ...}` to stop.
+      x-access: user
+      responses:
+        "101":
+          description: Switched to WebSocket.
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - system
+      security:
+        - bearer: []
+components:
+  securitySchemes:
+    bearer:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+  parameters:
+    Id:
+      name: id
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    Cursor:
+      name: cursor
+      in: query
+      description: The `nextCursor` of the previous page.
+      schema:
+        type: string
+        maxLength: 500
+  responses:
+    Problem:
+      description: An RFC 9457 problem.
+      content:
+        application/problem+json:
+          schema:
+            $ref: "#/components/schemas/Problem"
+  schemas:
+    Problem:
+      type: object
+      required:
+        - title
+        - status
+        - code
+        - detail
+      properties:
+        title:
+          type: string
+        status:
+          type: integer
+        code:
+          type: string
+          description: |
+            Stable identifier that the app translates. Any operation can answer `invalidRequest`,
+            `validationFailed`, `unauthenticated`, `forbidden`, `accountClosed`, `accountSuspended`,
+            `notFound`, `conflict`, `payloadTooLarge`, `idempotencyKeyReused` or `internalError`.
+        detail:
+          type: string
+        errors:
+          type: array
+          items:
+            $ref: "#/components/schemas/FieldError"
+        parameters:
+          type: object
+          description: Values for the translated message, such as `remainingAttemptCount`.
+          additionalProperties: true
+    FieldError:
+      type: object
+      required:
+        - field
+        - code
+        - detail
+      properties:
+        field:
+          type: string
+          description: Dotted body path or parameter name.
+        code:
+          type: string
+        detail:
+          type: string
+    Exam:
+      type: string
+      enum:
+        - TOEIC
+        - CFA
+    ContractType:
+      type: string
+      enum:
+        - studentJob
+        - internship
+        - apprenticeship
+        - fixedTerm
+        - permanent
+    Language:
+      type: string
+      enum:
+        - fr
+        - en
+    Role:
+      type: string
+      enum:
+        - student
+        - recruiter
+        - editor
+    StudyLevel:
+      type: string
+      enum:
+        - bachelor
+        - prepClass
+        - businessSchool
+        - apprenticeship
+        - other
+    TargetExam:
+      type: string
+      enum:
+        - TOEIC
+        - CFA
+        - none
+    User:
+      type: object
+      required:
+        - id
+        - email
+        - displayName
+        - role
+        - studyLevel
+        - city
+        - targetExam
+        - language
+        - emailNotifications
+        - isProfileComplete
+        - isPremium
+        - streakDays
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+        displayName:
+          type: string
+        role:
+          $ref: "#/components/schemas/Role"
+        studyLevel:
+          $ref: "#/components/schemas/StudyLevel"
+        city:
+          type: string
+        targetExam:
+          $ref: "#/components/schemas/TargetExam"
+        language:
+          $ref: "#/components/schemas/Language"
+        emailNotifications:
+          type: boolean
+        isProfileComplete:
+          type: boolean
+          description: True once the user has a name and has accepted the terms.
+        isPremium:
+          type: boolean
+        premiumUntil:
+          type: string
+          format: date-time
+        streakDays:
+          type: integer
+        lastActiveDate:
+          type: string
+          format: date
+        createdAt:
+          type: string
+          format: date-time
+    ProfileUpdate:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 80
+          pattern: \S
+        studyLevel:
+          $ref: "#/components/schemas/StudyLevel"
+        city:
+          type: string
+          maxLength: 80
+        targetExam:
+          $ref: "#/components/schemas/TargetExam"
+        language:
+          $ref: "#/components/schemas/Language"
+        emailNotifications:
+          type: boolean
+        acceptTerms:
+          type: boolean
+    CodeRequest:
+      type: object
+      required:
+        - email
+      properties:
+        email:
+          type: string
+          maxLength: 254
+        language:
+          $ref: "#/components/schemas/Language"
+    CodeVerification:
+      type: object
+      required:
+        - email
+        - code
+      properties:
+        email:
+          type: string
+          maxLength: 254
+        code:
+          type: string
+          pattern: ^[0-9]{6}$
+    Session:
+      type: object
+      required:
+        - token
+        - user
+      properties:
+        token:
+          type: string
+        user:
+          $ref: "#/components/schemas/User"
+    PasskeyChallenge:
+      type: object
+      required:
+        - challengeId
+        - options
+      properties:
+        challengeId:
+          type: string
+          format: uuid
+        options:
+          type: object
+          description: The `publicKey` options, with binary values in base64url.
+          additionalProperties: true
+          x-go-type: json.RawMessage
+    PasskeyResponse:
+      type: object
+      required:
+        - challengeId
+        - credential
+      properties:
+        challengeId:
+          type: string
+          format: uuid
+        credential:
+          type: object
+          description: The authenticator's result, unchanged.
+          additionalProperties: true
+          x-go-type: json.RawMessage
+        name:
+          type: string
+          maxLength: 60
+          description: Label of a new passkey.
+    Passkey:
+      type: object
+      required:
+        - id
+        - name
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        lastUsedAt:
+          type: string
+          format: date-time
+    Home:
+      type: object
+      required:
+        - user
+        - activeDates
+        - dueCardCount
+        - newestOffers
+        - applicationCount
+        - unreadNotificationCount
+        - unreadMessageCount
+      properties:
+        user:
+          $ref: "#/components/schemas/User"
+        activeDates:
+          type: array
+          description: The Paris days of this week, from Monday, on which the user was active.
+          items:
+            type: string
+            format: date
+        lastScore:
+          $ref: "#/components/schemas/HomeScore"
+        openAttempt:
+          $ref: "#/components/schemas/HomeAttempt"
+        reading:
+          $ref: "#/components/schemas/HomeReading"
+        dueCardCount:
+          type: integer
+        newestOffers:
+          type: array
+          items:
+            $ref: "#/components/schemas/HomeOffer"
+        applicationCount:
+          type: integer
+        unreadNotificationCount:
+          type: integer
+        unreadMessageCount:
+          type: integer
+    HomeScore:
+      type: object
+      description: The latest finished timed exam.
+      required:
+        - attemptId
+        - exam
+        - scoreCorrect
+        - total
+        - finishedAt
+      properties:
+        attemptId:
+          type: string
+          format: uuid
+        exam:
+          $ref: "#/components/schemas/Exam"
+        scoreCorrect:
+          type: integer
+        total:
+          type: integer
+        scaledScore:
+          type: integer
+        finishedAt:
+          type: string
+          format: date-time
+    HomeAttempt:
+      type: object
+      description: The practice set or timed exam to resume.
+      required:
+        - id
+        - exam
+        - isTimed
+        - answeredCount
+        - total
+      properties:
+        id:
+          type: string
+          format: uuid
+        exam:
+          $ref: "#/components/schemas/Exam"
+        isTimed:
+          type: boolean
+        part:
+          type: string
+        answeredCount:
+          type: integer
+        total:
+          type: integer
+    HomeReading:
+      type: object
+      description: The last note that the user left unfinished.
+      required:
+        - noteId
+        - title
+        - subjectName
+        - progress
+      properties:
+        noteId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        subjectName:
+          type: string
+        progress:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 1
+    HomeOffer:
+      type: object
+      required:
+        - id
+        - title
+        - companyName
+        - city
+        - contractType
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        companyName:
+          type: string
+        city:
+          type: string
+        contractType:
+          $ref: "#/components/schemas/ContractType"
+    MediaVisibility:
+      type: string
+      enum:
+        - public
+        - private
+    Media:
+      type: object
+      required:
+        - id
+        - url
+        - contentType
+        - byteSize
+      properties:
+        id:
+          type: string
+          format: uuid
+        url:
+          type: string
+          description: A path on the API's address.
+        contentType:
+          type: string
+        byteSize:
+          type: integer
+          format: int64
+    Health:
+      type: object
+      required:
+        - status
+      properties:
+        status:
+          type: string
