@@ -1,0 +1,1 @@
+export { createTestPlatform, type TestPlatform } from './testPlatform';
