@@ -6,6 +6,8 @@ export interface SocketHandlers {
 }
 
 export interface Socket {
+  /** Sends a text frame. Call it only after `onOpen`. */
+  send(data: string): void;
   close(): void;
 }
 

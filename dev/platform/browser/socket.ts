@@ -31,5 +31,5 @@ export const openSocket: OpenSocket = (url, token, handlers) => {
   socket.addEventListener('close', disconnect, options);
   // A loopback connection survives the loss of the network, unlike a phone's.
   window.addEventListener('offline', disconnect, options);
-  return { close };
+  return { send: data => socket.send(data), close };
 };

@@ -1,7 +1,8 @@
 import * as database from 'idb-keyval';
 
 import type { KeyValueStorage, SecureStorage } from '../../../src/platform';
-import { SECURE_ITEM_PREFIX } from './storageKeys';
+
+const SECURE_ITEM_PREFIX = 'jalon-secure:';
 
 export const secureStorage: SecureStorage = {
   getItem: async key => localStorage.getItem(SECURE_ITEM_PREFIX + key),

@@ -5,6 +5,7 @@ export interface MemorySocket {
   url: string;
   token: string;
   handlers: SocketHandlers;
+  sentMessages: string[];
   isClosed: boolean;
 }
 
@@ -16,9 +17,18 @@ export function createMemorySockets(): {
   return {
     sockets,
     openSocket(url, token, handlers) {
-      const socket = { url, token, handlers, isClosed: false };
+      const socket: MemorySocket = {
+        url,
+        token,
+        handlers,
+        sentMessages: [],
+        isClosed: false,
+      };
       sockets.push(socket);
       return {
+        send(data) {
+          socket.sentMessages.push(data);
+        },
         close() {
           socket.isClosed = true;
         },
