@@ -12,6 +12,7 @@ import practice from './practice.json';
 import premium from './premium.json';
 import recruiter from './recruiter.json';
 import settings from './settings.json';
+import shell from './shell.json';
 import study from './study.json';
 
 export const en = {
@@ -29,5 +30,6 @@ export const en = {
   premium,
   recruiter,
   settings,
+  shell,
   study,
 };

@@ -1,0 +1,7 @@
+import type { IconComponent } from './Icon';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  icon?: IconComponent;
+}
