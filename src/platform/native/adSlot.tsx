@@ -1,0 +1,4 @@
+/** Shows no ad. */
+export function AdSlot() {
+  return null;
+}
