@@ -1,11 +1,12 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+// Metro would otherwise crawl and watch the server's data and the test output.
+const ignoredDirectories = ['.dev', 'artifacts', 'server'].map(name => {
+  const directory = path.join(__dirname, name, path.sep);
+  return new RegExp(`^${directory.replace(/[^\w]/g, '\\$&')}`);
+});
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: ignoredDirectories },
+});
