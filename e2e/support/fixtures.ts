@@ -28,14 +28,15 @@ interface Fixtures {
 export const test = base.extend<Fixtures & DeviceOptions>({
   textScale: [1, { option: true }],
 
-  inbox: ({ request }, use) => use(new Inbox(request)),
+  inbox: ({ request }, provide) => provide(new Inbox(request)),
 
-  accounts: ({ request, inbox }, use) => use(new Accounts(request, inbox)),
+  accounts: ({ request, inbox }, provide) =>
+    provide(new Accounts(request, inbox)),
 
   devices: [
-    async ({ page, textScale }, use) => {
+    async ({ page, textScale }, provide) => {
       const devices = [await Device.create(page, textScale)];
-      await use(devices);
+      await provide(devices);
       const pageErrors = devices.flatMap(device => device.pageErrors);
       expect(
         pageErrors.map(error => error.stack ?? error.message),
@@ -45,10 +46,10 @@ export const test = base.extend<Fixtures & DeviceOptions>({
     { auto: true },
   ],
 
-  device: ({ devices }, use) => use(devices[0]),
+  device: ({ devices }, provide) => provide(devices[0]),
 
-  createDevice: async ({ browser, devices, clock, textScale }, use) => {
-    await use(async () => {
+  createDevice: async ({ browser, devices, clock, textScale }, provide) => {
+    await provide(async () => {
       const context = await browser.newContext();
       const device = await Device.create(await context.newPage(), textScale);
       await device.setClockOffset(clock.offsetSeconds);
@@ -60,12 +61,12 @@ export const test = base.extend<Fixtures & DeviceOptions>({
     );
   },
 
-  clock: async ({ request, devices }, use) => {
+  clock: async ({ request, devices }, provide) => {
     const clock = new SharedClock(request, devices);
-    await use(clock);
+    await provide(clock);
     await clock.setServerOffset(0);
   },
 
-  t: ({ locale }, use) =>
-    use(i18n.getFixedT(locale?.startsWith('fr') ? 'fr' : 'en')),
+  t: ({ locale }, provide) =>
+    provide(i18n.getFixedT(locale?.startsWith('fr') ? 'fr' : 'en')),
 });
