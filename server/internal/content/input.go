@@ -31,9 +31,11 @@ type MaterialInput struct {
 	// Intro is the kind of recording that the narrator announces, such as "telephone message".
 	Intro    string
 	ImageURL string
-	// AudioURL is an editor's recording. When empty, a listening item gets a synthesized clip.
+	// AudioURL is an editor's recording. When empty, a stored recording is kept, or else speech is synthesized.
 	AudioURL        string
 	AudioDurationMs int
+	// RemovesRecording drops the stored recording when AudioURL is empty.
+	RemovesRecording bool
 }
 
 // PromptInput is one stem with its options. Stem and Options accept "[[written|spoken]]".
