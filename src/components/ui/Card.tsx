@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { createStyles, useTheme, type ColorName } from '../../theme';
 import { Pressable } from './Pressable';
 
@@ -25,7 +25,7 @@ export function Card({
 }: CardProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
-  const cardStyle = [
+  const cardStyle = StyleSheet.flatten([
     styles.card,
     color === 'surface' && styles.raised,
     selected && styles.selected,
@@ -37,7 +37,7 @@ export function Card({
       padding: Math.max(selected ? padding - 1 : padding, 0),
     },
     style,
-  ];
+  ]);
   return onPress ? (
     <Pressable
       {...props}

@@ -87,6 +87,8 @@ const useStyles = createStyles(({ colors, radius, shadows }) => ({
     padding: spacing.lg,
     paddingTop: spacing.xl,
     borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     ...shadows.floating,
   },

@@ -15,8 +15,8 @@ export interface HighlightedTitleProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const LOWER_HALF_STROKE = 'M1.5 54Q50 47 100 49L98.5 90Q50 91 0 96Z';
-const FULL_HEIGHT_STROKE = 'M2 9Q50 0 98 2L100 88Q50 91 0 100Z';
+const LOWER_HALF_STROKE = 'M1.5 50Q50 44 100 45L98.5 85Q50 86 0 90Z';
+const FULL_HEIGHT_STROKE = 'M2 9Q50 2 98 3L100 87Q50 89 0 96Z';
 const WORD_GAP_EM = 0.26;
 
 export function HighlightedTitle({

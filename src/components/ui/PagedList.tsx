@@ -4,6 +4,7 @@ import {
   ActivityIndicator,
   FlatList,
   StyleSheet,
+  View,
   type FlatListProps,
 } from 'react-native';
 import { spacing, useTheme } from '../../theme';
@@ -78,25 +79,28 @@ export function PagedList<Item>({
   }
 
   return (
-    <FlatList
-      keyboardShouldPersistTaps="handled"
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={1}
-      refreshControl={refreshControl}
-      ListFooterComponent={renderFooter()}
-      {...props}
+    <View
       style={[
         styles.list,
         { marginHorizontal: -horizontal, marginBottom: -bottom },
         style,
       ]}
-      contentContainerStyle={[
-        styles.content,
-        { gap, paddingHorizontal: horizontal },
-        props.inverted ? { paddingTop: bottom } : { paddingBottom: bottom },
-        contentContainerStyle,
-      ]}
-    />
+    >
+      <FlatList
+        keyboardShouldPersistTaps="handled"
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
+        refreshControl={refreshControl}
+        ListFooterComponent={renderFooter()}
+        {...props}
+        contentContainerStyle={[
+          styles.content,
+          { gap, paddingHorizontal: horizontal },
+          props.inverted ? { paddingTop: bottom } : { paddingBottom: bottom },
+          contentContainerStyle,
+        ]}
+      />
+    </View>
   );
 }
 

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
+import { renderBlanks } from './renderBlanks';
 import { Text, type TextProps } from './Text';
 
 interface RichTextProps extends Omit<TextProps, 'children'> {
@@ -18,7 +19,7 @@ export function RichText({
     <Text {...props}>
       {spans.map((span, index) =>
         index % 2 === 0 ? (
-          span
+          <Fragment key={index}>{renderBlanks(span)}</Fragment>
         ) : (
           <Text
             key={index}

@@ -9,12 +9,14 @@ import { applyFrenchSpacing, i18n } from '../../i18n';
 import { Divider } from './Divider';
 import type { useMarkdownStyles } from './markdownStyles';
 import { RemoteImage } from './RemoteImage';
+import { renderBlanks } from './renderBlanks';
 import { Text, type TextProps } from './Text';
 import { showToast } from './toast';
 
 type MarkdownStyles = ReturnType<typeof useMarkdownStyles>;
 export type MarkdownVariant = 'reading' | 'body';
 
+const MIN_COLUMN_WEIGHT = 8;
 const SUBHEADING: TextProps = { role: 'heading', variant: 'headline' };
 const TEXT_PROPS_BY_PARENT: Record<string, TextProps | undefined> = {
   heading1: { role: 'heading', variant: 'subtitle' },
@@ -56,12 +58,26 @@ function startsWithCalloutLabel(
   return first?.type === 'strong' && isFollowed;
 }
 
+function getPlainText(node: ASTNode): string {
+  return node.children.length > 0
+    ? node.children.map(getPlainText).join('')
+    : node.content;
+}
+
+/** The length of the column's longest word, so that words break as late as possible. */
+function getColumnWeight(table: ASTNode, columnIndex: number): number {
+  const words = table.children
+    .flatMap(section => section.children)
+    .flatMap(row => getPlainText(row.children[columnIndex]).split(' '));
+  return Math.max(MIN_COLUMN_WEIGHT, ...words.map(word => word.length));
+}
+
 export function createMarkdownRules(
   styles: MarkdownStyles,
   variant: MarkdownVariant,
 ): RenderRules {
   function createBlockRule(
-    styleName: 'blocks' | 'heading' | 'callout' | 'list' | 'table' | 'cell',
+    styleName: 'blocks' | 'heading' | 'callout' | 'list' | 'table',
   ): RenderFunction {
     return (node, children) => (
       <View key={node.key} style={styles[styleName]}>
@@ -90,6 +106,19 @@ export function createMarkdownRules(
     );
   }
 
+  function renderCell(
+    node: ASTNode,
+    children: ReactNode[],
+    [row, , table]: ASTNode[],
+  ): ReactNode {
+    const flexGrow = getColumnWeight(table, row.children.indexOf(node));
+    return (
+      <View key={node.key} style={[styles.cell, { flexGrow }]}>
+        {children}
+      </View>
+    );
+  }
+
   const renderHeading = createBlockRule('heading');
 
   return {
@@ -104,8 +133,9 @@ export function createMarkdownRules(
     bullet_list: createBlockRule('list'),
     ordered_list: createBlockRule('list'),
     table: createBlockRule('table'),
-    th: createBlockRule('cell'),
-    td: createBlockRule('cell'),
+    paragraph: createBlockRule('list'),
+    th: renderCell,
+    td: renderCell,
     strong: createSpanRule('strong'),
     em: createSpanRule('emphasis'),
     s: createSpanRule('struck'),
@@ -117,7 +147,11 @@ export function createMarkdownRules(
       </NativeText>
     ),
     hr: node => <Divider key={node.key} />,
-    text: node => applyFrenchSpacing(node.content),
+    text: node => (
+      <Fragment key={node.key}>
+        {renderBlanks(applyFrenchSpacing(node.content))}
+      </Fragment>
+    ),
     softbreak: () => '\n',
     // A hard break already splits its paragraph into stacked text groups.
     hardbreak: () => null,

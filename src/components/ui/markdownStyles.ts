@@ -47,6 +47,6 @@ export const useMarkdownStyles = createStyles(
       borderTopWidth: 1,
       borderColor: colors.border,
     },
-    cell: { flex: 1, paddingHorizontal: spacing.xs, paddingVertical: 10 },
+    cell: { flexBasis: 0, paddingHorizontal: spacing.xs, paddingVertical: 10 },
   }),
 );
