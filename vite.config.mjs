@@ -68,6 +68,6 @@ export default defineConfig(({ command }) => ({
     minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: { moduleTypes },
+    rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
   },
 }));

@@ -24,6 +24,7 @@ function buildBundle(platform, bundlePath) {
     ['--minify', 'false'],
     ['--entry-file', 'index.js'],
     ['--bundle-output', bundlePath],
+    ['--assets-dest', `${OUTPUT_DIRECTORY}/${platform}-assets`],
     ['--sourcemap-output', `${bundlePath}.map`],
   ];
   execFileSync(
