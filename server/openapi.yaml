@@ -365,6 +365,7 @@ paths:
       operationId: getMedia
       summary: Serves a stored file, with Range support.
       x-access: optional
+      x-download: true
       parameters:
         - $ref: "#/components/parameters/Id"
         - name: thumbnail
@@ -877,6 +878,26 @@ components:
         byteSize:
           type: integer
           format: int64
+    ModerationTargetType:
+      type: string
+      enum:
+        - thread
+        - post
+        - offer
+        - housing
+        - message
+        - question
+        - recruiterRequest
+    ModerationDecisionType:
+      type: string
+      description: |
+        `publish` and `reject` settle a pending offer, listing or recruiter request.
+        `restore` keeps a reported item and `remove` takes it down.
+      enum:
+        - publish
+        - reject
+        - restore
+        - remove
     Health:
       type: object
       required:

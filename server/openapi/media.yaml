@@ -36,6 +36,7 @@ paths:
       operationId: getMedia
       summary: Serves a stored file, with Range support.
       x-access: optional
+      x-download: true
       parameters:
         - $ref: '#/components/parameters/Id'
         - name: thumbnail

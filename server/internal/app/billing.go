@@ -1,0 +1,7 @@
+package app
+
+type billingRoutes struct{}
+
+func (a *App) wireBilling() billingRoutes {
+	return billingRoutes{}
+}

@@ -1,0 +1,7 @@
+package app
+
+type cvRoutes struct{}
+
+func (a *App) wireCV() cvRoutes {
+	return cvRoutes{}
+}

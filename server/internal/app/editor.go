@@ -1,0 +1,7 @@
+package app
+
+type editorRoutes struct{}
+
+func (a *App) wireEditor() editorRoutes {
+	return editorRoutes{}
+}

@@ -1,0 +1,7 @@
+package app
+
+type forumRoutes struct{}
+
+func (a *App) wireForum() forumRoutes {
+	return forumRoutes{}
+}

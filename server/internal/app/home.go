@@ -1,0 +1,9 @@
+package app
+
+import "jalon.app/server/internal/home"
+
+type homeRoutes struct{ *home.Handler }
+
+func (a *App) wireHome() homeRoutes {
+	return homeRoutes{&home.Handler{Accounts: a.Accounts, Now: a.Now, Sections: a.homeSections}}
+}

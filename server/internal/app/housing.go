@@ -1,0 +1,7 @@
+package app
+
+type housingRoutes struct{}
+
+func (a *App) wireHousing() housingRoutes {
+	return housingRoutes{}
+}

@@ -1,0 +1,7 @@
+package app
+
+type moderationRoutes struct{}
+
+func (a *App) wireModeration() moderationRoutes {
+	return moderationRoutes{}
+}

@@ -1,0 +1,7 @@
+package app
+
+type offerRoutes struct{}
+
+func (a *App) wireOffer() offerRoutes {
+	return offerRoutes{}
+}

@@ -1,0 +1,7 @@
+package app
+
+type practiceRoutes struct{}
+
+func (a *App) wirePractice() practiceRoutes {
+	return practiceRoutes{}
+}

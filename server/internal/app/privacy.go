@@ -1,0 +1,7 @@
+package app
+
+type privacyRoutes struct{}
+
+func (a *App) wirePrivacy() privacyRoutes {
+	return privacyRoutes{}
+}

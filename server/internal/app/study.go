@@ -1,0 +1,7 @@
+package app
+
+type studyRoutes struct{}
+
+func (a *App) wireStudy() studyRoutes {
+	return studyRoutes{}
+}
