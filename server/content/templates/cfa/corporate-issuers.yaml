@@ -13,6 +13,7 @@ templates:
     distractors: ['EUR {{number(npv/(1+rate),1)}} million', 'EUR {{number(cf1+cf2+cf3-outlay,1)}} million', 'EUR {{number(pv,1)}} million']
     explanation: NPV = {{cf1}}/{{number(1+rate,2)}} + {{cf2}}/{{number(1+rate,2)}}² + {{cf3}}/{{number(1+rate,2)}}³ − {{outlay}} = **EUR {{number(npv,1)}} million**. Treating the outlay as a Year 1 flow discounts everything one year too many.
     difficulty: 1
+
 - id: cfa-ci-internal-rate-of-return
   variantCount: 50
   parameters: {outlay: {min: 100, max: 150, step: 5}, inflow: {min: 170, max: 260, step: 5}, years: {min: 4, max: 7, step: 1}}
@@ -24,6 +25,7 @@ templates:
     distractors: ['{{percent((inflow/outlay-1)/years,2)}}', '{{percent((inflow/outlay)**(1/(years-1))-1,2)}}', '{{percent(inflow/outlay-1,2)}}']
     explanation: NPV is zero at ({{inflow}}/{{outlay}})^(1/{{years}}) − 1 = **{{percent(irr,2)}}**. Dividing the total gain by {{years}} ignores compounding.
     difficulty: 1
+
 - id: cfa-ci-return-on-invested-capital
   variantCount: 50
   parameters: {ebit: {min: 80, max: 200, step: 4}, debt: {min: 300, max: 500, step: 20}, equity: {min: 400, max: 800, step: 20}, interest: {min: 12, max: 24, step: 2}}
@@ -35,6 +37,7 @@ templates:
     distractors: ['{{percent(roic/0.75,2)}}', '{{percent((ebit-interest)*0.75/(debt+equity),2)}}', '{{percent((ebit-interest)*0.75/equity,2)}}']
     explanation: ROIC = {{ebit}} × 0.75 / ({{debt}} + {{equity}}) = **{{percent(roic,2)}}**. Using net income removes the lenders' return while keeping their capital in the denominator.
     difficulty: 2
+
 - id: cfa-ci-wacc
   variantCount: 50
   parameters: {debt: {min: 200, max: 450, step: 10}, equity: {min: 500, max: 900, step: 20}, debtCost: {min: 0.04, max: 0.07, step: 0.005}, equityCost: {min: 0.09, max: 0.14, step: 0.005}}
@@ -46,17 +49,19 @@ templates:
     distractors: ['{{percent((debt*debtCost+equity*equityCost)/(debt+equity),2)}}', '{{percent(0.75*(debt*debtCost+equity*equityCost)/(debt+equity),2)}}', '{{percent((debtCost*0.75+equityCost)/2,2)}}']
     explanation: WACC = ({{debt}} × {{percent(debtCost,1)}} × 0.75 + {{equity}} × {{percent(equityCost,1)}}) / {{number(debt+equity,0)}} = **{{percent(wacc,2)}}**. Using the pretax yield omits the interest tax shield.
     difficulty: 1
+
 - id: cfa-ci-levered-cost-of-equity
   variantCount: 50
   parameters: {unlevered: {min: 0.08, max: 0.12, step: 0.005}, debtCost: {min: 0.03, max: 0.06, step: 0.005}, ratio: {min: 0.4, max: 1.5, step: 0.1}}
-  derived: {result: unlevered+(unlevered-debtCost)*0.75*ratio}
+  derived: {leveredCostOfEquity: unlevered+(unlevered-debtCost)*0.75*ratio}
   example: {parameters: {unlevered: 0.1, debtCost: 0.06, ratio: 0.5}, expected: 11.50%}
   questions:
   - stem: "A company's unlevered cost of capital is {{percent(unlevered,1)}}, its cost of debt is {{percent(debtCost,1)}} and its debt-to-equity ratio is {{number(ratio,1)}}. Under Modigliani-Miller with a 25% corporate tax, its cost of equity is closest to:"
-    correct: '{{percent(result,2)}}'
+    correct: '{{percent(leveredCostOfEquity,2)}}'
     distractors: ['{{percent(unlevered+(unlevered-debtCost)*ratio,2)}}', '{{percent(unlevered+(unlevered-debtCost*0.75)*ratio,2)}}', '{{percent(unlevered+(unlevered-debtCost)*0.75*ratio/(1+ratio),2)}}']
-    explanation: "{{percent(unlevered,1)}} + ({{percent(unlevered,1)}} − {{percent(debtCost,1)}}) × 0.75 × {{number(ratio,1)}} = **{{percent(result,2)}}**. Dropping the factor 0.75 gives the proposition without taxes."
+    explanation: "{{percent(unlevered,1)}} + ({{percent(unlevered,1)}} − {{percent(debtCost,1)}}) × 0.75 × {{number(ratio,1)}} = **{{percent(leveredCostOfEquity,2)}}**. Dropping the factor 0.75 gives the proposition without taxes."
     difficulty: 3
+
 - id: cfa-ci-levered-firm-value
   variantCount: 50
   parameters: {ebit: {min: 60, max: 160, step: 4}, rate: {min: 0.08, max: 0.12, step: 0.01}, debt: {min: 120, max: 360, step: 20}}
@@ -65,9 +70,10 @@ templates:
   questions:
   - stem: "An all-equity company has perpetual EBIT of EUR {{ebit}} million and a cost of capital of {{percent(rate,0)}}. It issues EUR {{debt}} million of permanent debt to buy back shares. Under Modigliani-Miller with a 25% corporate tax, firm value is closest to:"
     correct: EUR {{number(levered,0)}} million
-    distractors: ['EUR {{number(unlevered,0)}} million', 'EUR {{number(unlevered+0.75*debt,0)}} million', 'EUR {{number(levered-debt,0)}} million']
+    distractors: ['EUR {{number(unlevered,0)}} million', 'EUR {{number(unlevered-0.25*debt,0)}} million', 'EUR {{number(levered-debt,0)}} million']
     explanation: Value = {{ebit}} × 0.75/{{number(rate,2)}} + 0.25 × {{debt}} = **EUR {{number(levered,0)}} million**. Value stays at {{number(unlevered,0)}} only if interest brings no tax shield.
     difficulty: 3
+
 - id: cfa-ci-cash-conversion-cycle
   variantCount: 50
   parameters: {inventory: {min: 45, max: 120, step: 1}, receivables: {min: 25, max: 70, step: 1}, payables: {min: 20, max: 44, step: 1}}
@@ -79,17 +85,19 @@ templates:
     distractors: ['{{inventory+receivables}} days', '{{inventory+receivables+payables}} days', '{{inventory-receivables+payables}} days']
     explanation: Cycle = {{inventory}} + {{receivables}} − {{payables}} = **{{cycle}} days**. Omitting supplier credit gives the operating cycle.
     difficulty: 1
+
 - id: cfa-ci-trade-credit-cost
   variantCount: 50
   parameters: {discount: {min: 1, max: 3, step: 0.25}, early: {values: [10, 15]}, due: {min: 40, max: 90, step: 5}}
-  derived: {periodic: discount/(100-discount), result: (1+periodic)**(365/(due-early))-1}
+  derived: {periodic: discount/(100-discount), tradeCreditCost: (1+periodic)**(365/(due-early))-1}
   example: {parameters: {discount: 2, early: 10, due: 60}, expected: 15.9%}
   questions:
   - stem: "A supplier offers a {{number(discount,2)}}% discount for payment within {{early}} days; otherwise the invoice is due in {{due}} days. Using 365 days, the effective annual cost of paying on the due date is closest to:"
-    correct: '{{percent(result,1)}}'
+    correct: '{{percent(tradeCreditCost,1)}}'
     distractors: ['{{percent((1+periodic)**(365/due)-1,1)}}', '{{percent(discount/100*365/(due-early),1)}}', '{{percent(discount/100*365/due,1)}}']
-    explanation: (1 + {{number(discount,2)}}/{{number(100-discount,2)}})^(365/{{due-early}}) − 1 = **{{percent(result,1)}}**. Giving up the discount buys only {{due-early}} extra days, so using {{due}} understates the cost.
+    explanation: (1 + {{number(discount,2)}}/{{number(100-discount,2)}})^(365/{{due-early}}) − 1 = **{{percent(tradeCreditCost,1)}}**. Giving up the discount buys only {{due-early}} extra days, so using {{due}} understates the cost.
     difficulty: 3
+
 - id: cfa-ci-operating-leverage
   variantCount: 50
   parameters: {sales: {min: 700, max: 990, step: 10}, variable: {min: 300, max: 450, step: 10}, fixed: {min: 100, max: 190, step: 5}, interest: {min: 15, max: 35, step: 5}}
@@ -101,50 +109,55 @@ templates:
     distractors: ['{{number(contribution/(ebit-interest),2)}}', '{{number(ebit/(ebit-interest),2)}}', '{{number(sales/ebit,2)}}']
     explanation: DOL = contribution / EBIT = {{contribution}} / {{ebit}} = **{{number(contribution/ebit,2)}}**. Also deducting interest gives total leverage.
     difficulty: 2
+
 - id: cfa-ci-financial-leverage
   variantCount: 50
   parameters: {ebit: {min: 100, max: 220, step: 5}, interest: {min: 20, max: 60, step: 2}, change: {min: 0.05, max: 0.15, step: 0.01}}
-  derived: {result: change*ebit/(ebit-interest)}
+  derived: {incomeGrowth: change*ebit/(ebit-interest)}
   example: {parameters: {ebit: 200, interest: 40, change: 0.1}, expected: 12.50%}
   questions:
   - stem: "A company has EBIT of EUR {{ebit}} million, fixed interest of EUR {{interest}} million and a 25% tax rate. If EBIT rises {{percent(change,0)}}, the rise in net income is closest to:"
-    correct: '{{percent(result,2)}}'
-    distractors: ['{{percent(result*0.75,2)}}', '{{percent(change,2)}}', '{{percent(change*(ebit-interest)/ebit,2)}}']
-    explanation: The degree of financial leverage is {{ebit}}/{{ebit-interest}}; multiplied by {{percent(change,0)}} it gives **{{percent(result,2)}}**. A flat tax scales both years' income equally, so multiplying by 0.75 is wrong.
+    correct: '{{percent(incomeGrowth,2)}}'
+    distractors: ['{{percent(incomeGrowth*0.75,2)}}', '{{percent(change,2)}}', '{{percent(change*(ebit-interest)/ebit,2)}}']
+    explanation: The degree of financial leverage is {{ebit}}/{{ebit-interest}}; multiplied by {{percent(change,0)}} it gives **{{percent(incomeGrowth,2)}}**. A flat tax scales both years' income equally, so multiplying by 0.75 is wrong.
     difficulty: 2
+
 - id: cfa-ci-breakeven-quantity
   variantCount: 50
   parameters: {price: {min: 50, max: 90, step: 2}, variable: {min: 20, max: 38, step: 1}, fixed: {min: 200000, max: 800000, step: 10000}, interest: {min: 30000, max: 120000, step: 10000}}
-  derived: {result: (fixed+interest)/(price-variable)}
+  derived: {breakevenQuantity: (fixed+interest)/(price-variable)}
   example: {parameters: {price: 60, variable: 20, fixed: 350000, interest: 50000}, expected: '10,000 units'}
   questions:
   - stem: "A product sells for EUR {{price}} and has a variable cost of EUR {{variable}}. Fixed operating costs are EUR {{number(fixed,0)}} and interest is EUR {{number(interest,0)}}. The volume at which net income is zero is closest to:"
-    correct: '{{number(result,0)}} units'
+    correct: '{{number(breakevenQuantity,0)}} units'
     distractors: ['{{number(fixed/(price-variable),0)}} units', '{{number((fixed+interest)/price,0)}} units', '{{number((fixed-interest)/(price-variable),0)}} units']
-    explanation: "{{number(fixed+interest,0)}} / ({{price}} − {{variable}}) = **{{number(result,0)}} units**. Leaving out interest gives the operating breakeven point."
+    explanation: "{{number(fixed+interest,0)}} / ({{price}} − {{variable}}) = **{{number(breakevenQuantity,0)}} units**. Leaving out interest gives the operating breakeven point."
     difficulty: 1
+
 - id: cfa-ci-cost-of-preferred
   variantCount: 50
   parameters: {coupon: {min: 0.04, max: 0.08, step: 0.0025}, price: {min: 36, max: 47, step: 0.5}}
-  derived: {result: 50*coupon/price}
+  derived: {costOfPreferred: 50*coupon/price}
   example: {parameters: {coupon: 0.06, price: 40}, expected: 7.50%}
   questions:
   - stem: "A perpetual preferred share pays {{percent(coupon,2)}} a year on a par value of EUR 50 and trades at EUR {{number(price,2)}}. The issuer's tax rate is 25%. The cost of preferred equity in its WACC is closest to:"
-    correct: '{{percent(result,2)}}'
-    distractors: ['{{percent(result*0.75,2)}}', '{{percent(coupon,2)}}', '{{percent(result/0.75,2)}}']
-    explanation: Cost = {{number(50*coupon,3)}} / {{number(price,2)}} = **{{percent(result,2)}}**. Preferred dividends are not deductible, so no tax adjustment applies.
+    correct: '{{percent(costOfPreferred,2)}}'
+    distractors: ['{{percent(costOfPreferred*0.75,2)}}', '{{percent(coupon,2)}}', '{{percent(coupon*0.75,2)}}']
+    explanation: Cost = {{number(50*coupon,3)}} / {{number(price,2)}} = **{{percent(costOfPreferred,2)}}**. Preferred dividends are not deductible, so no tax adjustment applies.
     difficulty: 1
+
 - id: cfa-ci-asset-beta
   variantCount: 50
   parameters: {beta: {min: 1, max: 1.8, step: 0.05}, ratio: {min: 0.3, max: 1.2, step: 0.1}}
-  derived: {result: beta/(1+0.75*ratio)}
+  derived: {assetBeta: beta/(1+0.75*ratio)}
   example: {parameters: {beta: 1.6, ratio: 0.8}, expected: '1.000'}
   questions:
   - stem: "A comparable company has an equity beta of {{number(beta,2)}}, a debt-to-equity ratio of {{number(ratio,1)}} and a 25% tax rate. If its debt has a zero beta and is permanent, its asset beta is closest to:"
-    correct: '{{number(result,3)}}'
+    correct: '{{number(assetBeta,3)}}'
     distractors: ['{{number(beta/(1+ratio),3)}}', '{{number(beta*(1+0.75*ratio),3)}}', '{{number(beta/(1+0.25*ratio),3)}}']
-    explanation: Asset beta = {{number(beta,2)}} / (1 + 0.75 × {{number(ratio,1)}}) = **{{number(result,3)}}**. Omitting the tax factor removes too much leverage.
+    explanation: Asset beta = {{number(beta,2)}} / (1 + 0.75 × {{number(ratio,1)}}) = **{{number(assetBeta,3)}}**. Omitting the tax factor removes too much leverage.
     difficulty: 2
+
 - id: cfa-ci-profitability-index
   variantCount: 50
   parameters: {outlay: {min: 100, max: 160, step: 5}, flow: {min: 34, max: 55, step: 1}, years: {min: 4, max: 7, step: 1}, rate: {min: 0.07, max: 0.12, step: 0.01}}
@@ -157,6 +170,7 @@ templates:
     distractors: ['{{number(index-1,2)}}', '{{number(flow*years/outlay,2)}}', '{{number(1/index,2)}}']
     explanation: The inflows have a present value of {{number(pv,2)}}, so the index is {{number(pv,2)}} / {{outlay}} = **{{number(index,2)}}**. Dividing NPV by the outlay gives the index minus one.
     difficulty: 2
+
 - id: cfa-ci-project-operating-cash-flow
   variantCount: 50
   parameters: {sales: {min: 500, max: 900, step: 4}, costs: {min: 200, max: 340, step: 4}, depreciation: {min: 40, max: 120, step: 4}}
@@ -168,6 +182,7 @@ templates:
     distractors: ['EUR {{number(flow-depreciation,0)}} thousand', 'EUR {{number((sales-costs)*0.75,0)}} thousand', 'EUR {{number((sales-costs)*0.75+depreciation,0)}} thousand']
     explanation: ({{sales}} − {{costs}} − {{depreciation}}) × 0.75 + {{depreciation}} = **EUR {{number(flow,0)}} thousand**. Ignoring depreciation altogether misses the tax it saves.
     difficulty: 2
+
 - id: cfa-ci-terminal-cash-flow
   variantCount: 50
   parameters: {sale: {min: 140, max: 320, step: 4}, book: {min: 40, max: 120, step: 4}, working: {min: 35, max: 90, step: 5}}
@@ -179,6 +194,7 @@ templates:
     distractors: ['EUR {{number(sale*0.75+working,0)}} thousand', 'EUR {{number(flow-working,0)}} thousand', 'EUR {{sale+working}} thousand']
     explanation: "{{sale}} − 0.25 × ({{sale}} − {{book}}) + {{working}} = **EUR {{number(flow,0)}} thousand**. Only the gain is taxed, not the whole sale price."
     difficulty: 2
+
 - id: cfa-ci-real-option
   variantCount: 50
   parameters: {base: {min: 2, max: 8, step: 0.5}, probability: {min: 0.3, max: 0.6, step: 0.05}, payoff: {min: 35, max: 70, step: 1}, cost: {min: 1, max: 3, step: 0.5}}
@@ -190,6 +206,7 @@ templates:
     distractors: ['EUR {{number(npv+cost,2)}} million', 'EUR {{number(npv+base,2)}} million', 'EUR {{number(payoff-base-cost,2)}} million']
     explanation: −{{number(base,1)}} − {{number(cost,1)}} + {{number(probability,2)}} × {{payoff}} = **EUR {{number(npv,2)}} million**. The option's cost is paid whether or not the company expands, so it cannot be left out.
     difficulty: 2
+
 - id: cfa-ci-working-capital-release
   variantCount: 50
   parameters: {sales: {min: 400, max: 990, step: 10}, costShare: {min: 0.55, max: 0.75, step: 0.05}, collection: {min: 4, max: 12, step: 1}, payment: {min: 5, max: 15, step: 1}}
@@ -201,18 +218,20 @@ templates:
     distractors: ['EUR {{number(sales*(collection+payment)/365,1)}} million', 'EUR {{number(cogs*(collection+payment)/365,1)}} million', 'EUR {{number(sales*collection/365,1)}} million']
     explanation: ({{sales}} × {{collection}} + {{number(cogs,1)}} × {{payment}}) / 365 = **EUR {{number(cash,1)}} million**. Payables depend on purchases, so valuing every day at sales overstates the gain.
     difficulty: 2
+
 - id: cfa-ci-dual-class-votes
   variantCount: 50
   parameters: {founder: {min: 5, max: 20, step: 1}, public: {min: 60, max: 150, step: 5}, votes: {values: [5, 8, 10]}}
-  derived: {result: founder*votes/(founder*votes+public)}
+  derived: {votingShare: founder*votes/(founder*votes+public)}
   constraints: [founder*votes < public*1.5]
   example: {parameters: {founder: 10, public: 100, votes: 10}, expected: 50.0%}
   questions:
   - stem: "The founder of Brelune SA owns all {{founder}} million Class B shares, with {{votes}} votes each. Outside investors own all {{public}} million Class A shares, with one vote each. The founder's share of the votes is closest to:"
-    correct: '{{percent(result,1)}}'
-    distractors: ['{{percent(founder/(founder+public),1)}}', '{{percent(founder*votes/(founder+public),1)}}', '{{percent(founder/public,1)}}']
-    explanation: "{{founder*votes}} / ({{founder*votes}} + {{public}}) = **{{percent(result,1)}}**. Counting shares rather than votes gives the founder's economic stake."
+    correct: '{{percent(votingShare,1)}}'
+    distractors: ['{{percent(founder/(founder+public),1)}}', '{{percent(founder/(founder*votes+public),1)}}', '{{percent(founder/public,1)}}']
+    explanation: "{{founder*votes}} / ({{founder*votes}} + {{public}}) = **{{percent(votingShare,1)}}**. Counting shares rather than votes gives the founder's economic stake."
     difficulty: 1
+
 - id: cfa-ci-buyback-eps
   variantCount: 50
   parameters: {income: {min: 60, max: 120, step: 1}, shares: {min: 20, max: 30, step: 1}, bought: {min: 2, max: 5, step: 1}, price: {min: 30, max: 60, step: 5}, rate: {min: 0.04, max: 0.07, step: 0.01}}

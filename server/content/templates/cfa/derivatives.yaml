@@ -12,6 +12,7 @@ templates:
     distractors: ['EUR {{number(spot*(1+rate),2)}}', 'EUR {{number(spot*1.12**(months/12),2)}}', 'EUR {{number(spot*spot/forward,2)}}']
     explanation: F = {{spot}} × {{number(1+rate,3)}}^({{months}}/12) = **EUR {{number(forward,2)}}**. Arbitrage sets the forward price, so the share's expected return is irrelevant.
     difficulty: 1
+
 - id: cfa-de-forward-with-carry
   variantCount: 50
   parameters: {spot: {min: 70, max: 200, step: 2}, income: {min: 3, max: 6, step: 0.5}, cost: {min: 1, max: 2.5, step: 0.5}, rate: {min: 0.03, max: 0.07, step: 0.01}}
@@ -23,6 +24,7 @@ templates:
     distractors: ['EUR {{number((spot+income-cost)*(1+rate),2)}}', 'EUR {{number(spot*(1+rate),2)}}', 'EUR {{number((spot+income+cost)*(1+rate),2)}}']
     explanation: F = ({{spot}} − {{number(income,2)}} + {{number(cost,2)}}) × {{number(1+rate,2)}} = **EUR {{number(forward,2)}}**. The forward buyer misses the benefits and avoids the costs, so reversing the signs is wrong.
     difficulty: 2
+
 - id: cfa-de-index-forward
   variantCount: 50
   parameters: {spot: {min: 3000, max: 8000, step: 50}, rate: {min: 0.035, max: 0.06, step: 0.005}, dividend: {min: 0.01, max: 0.03, step: 0.005}, months: {values: [3, 6, 9]}}
@@ -34,17 +36,19 @@ templates:
     distractors: ['{{number(spot*exp(rate*months/12),1)}}', '{{number(spot*exp((rate+dividend)*months/12),1)}}', '{{number(spot*exp(rate-dividend),1)}}']
     explanation: F = {{number(spot,0)}} × e^[({{percent(rate,1)}} − {{percent(dividend,1)}}) × {{months}}/12] = **{{number(forward,1)}}**. Ignoring dividends overstates the net cost of carry.
     difficulty: 2
+
 - id: cfa-de-forward-value
   variantCount: 50
   parameters: {forward: {min: 60, max: 150, step: 1}, gap: {min: 4, max: 15, step: 1}, rate: {min: 0.03, max: 0.06, step: 0.01}, months: {values: [3, 6, 9]}}
-  derived: {factor: (1+rate)**(-months/12), result: forward+gap-forward*factor}
+  derived: {factor: (1+rate)**(-months/12), forwardValue: forward+gap-forward*factor}
   example: {parameters: {forward: 100, gap: 5, rate: 0.04, months: 6}, expected: EUR 6.94}
   questions:
   - stem: "A long forward at EUR {{forward}} has {{months}} months left. The underlying, which has no income or holding costs, trades at EUR {{forward+gap}}. At an effective annual risk-free rate of {{percent(rate,0)}}, the position's value is closest to:"
-    correct: EUR {{number(result,2)}}
-    distractors: ['EUR {{number(gap,2)}}', 'EUR {{number(gap*factor,2)}}', 'EUR {{number(result/factor,2)}}']
-    explanation: V = {{forward+gap}} − {{forward}}/{{number(1+rate,2)}}^({{months}}/12) = **EUR {{number(result,2)}}**. Spot minus the undiscounted forward price is the value only at expiration.
+    correct: EUR {{number(forwardValue,2)}}
+    distractors: ['EUR {{number(gap,2)}}', 'EUR {{number(gap*factor,2)}}', 'EUR {{number(forward*(1-factor),2)}}']
+    explanation: V = {{forward+gap}} − {{forward}}/{{number(1+rate,2)}}^({{months}}/12) = **EUR {{number(forwardValue,2)}}**. Spot minus the undiscounted forward price is the value only at expiration.
     difficulty: 2
+
 - id: cfa-de-variation-margin
   variantCount: 50
   parameters: {contracts: {min: 3, max: 25, step: 1}, price: {min: 200, max: 280, step: 1}, fall: {min: 9, max: 18, step: 1}}
@@ -56,39 +60,43 @@ templates:
     distractors: ['EUR {{number(loss-300*contracts,0)}}', 'EUR {{number(50*fall,0)}}', 'EUR {{number(1200*contracts,0)}}']
     explanation: The balance falls to {{1200-50*fall}} per contract, below maintenance. Restoring the initial margin takes {{contracts}} × 50 × {{fall}} = **EUR {{number(loss,0)}}**. Topping up only to maintenance is not enough for futures.
     difficulty: 2
+
 - id: cfa-de-fra-settlement
   variantCount: 50
   parameters: {notional: {min: 5, max: 50, step: 1}, fixed: {min: 0.02, max: 0.04, step: 0.001}, gap: {min: 0.004, max: 0.012, step: 0.001}}
-  derived: {interest: notional*500000*gap, result: interest/(1+(fixed+gap)/2)}
+  derived: {interest: notional*500000*gap, fraSettlement: interest/(1+(fixed+gap)/2)}
   example: {parameters: {notional: 10, fixed: 0.03, gap: 0.01}, expected: 'EUR 49,020'}
   questions:
   - stem: "A company pays {{percent(fixed,1)}} fixed on a EUR {{notional}} million FRA covering 180 days (actual/360). The reference rate sets at {{percent(fixed+gap,1)}}. The settlement received at the start of the period is closest to:"
-    correct: EUR {{number(result,0)}}
+    correct: EUR {{number(fraSettlement,0)}}
     distractors: ['EUR {{number(interest,0)}}', 'EUR {{number(interest/(1+fixed+gap),0)}}', 'EUR {{number(2*interest,0)}}']
-    explanation: The interest difference is {{notional}} million × {{percent(gap,1)}} × 180/360 = {{number(interest,0)}}. Divided by 1 + {{percent(fixed+gap,1)}}/2, it gives **EUR {{number(result,0)}}**. Skipping the discounting gives the amount due at the period's end.
+    explanation: The interest difference is {{notional}} million × {{percent(gap,1)}} × 180/360 = {{number(interest,0)}}. Divided by 1 + {{percent(fixed+gap,1)}}/2, it gives **EUR {{number(fraSettlement,0)}}**. Skipping the discounting gives the amount due at the period's end.
     difficulty: 3
+
 - id: cfa-de-swap-net-payment
   variantCount: 50
   parameters: {notional: {min: 10, max: 90, step: 2}, floating: {min: 0.02, max: 0.035, step: 0.001}, gap: {min: 0.003, max: 0.012, step: 0.001}}
-  derived: {result: notional*500000*gap}
+  derived: {swapNetPayment: notional*500000*gap}
   example: {parameters: {notional: 20, floating: 0.03, gap: 0.005}, expected: 'EUR 50,000'}
   questions:
   - stem: "On a EUR {{notional}} million swap, a company pays {{percent(floating+gap,1)}} fixed and receives floating, both semiannually on a 30/360 basis. The floating rate for the period is {{percent(floating,1)}}. Its net payment is closest to:"
-    correct: EUR {{number(result,0)}}
-    distractors: ['EUR {{number(2*result,0)}}', 'EUR {{number(notional*500000*(floating+gap),0)}}', 'EUR {{number(notional*500000*floating,0)}}']
-    explanation: "{{notional}} million × ({{percent(floating+gap,1)}} − {{percent(floating,1)}}) × 180/360 = **EUR {{number(result,0)}}**. The rates are annual, so omitting the half-year fraction doubles the payment."
+    correct: EUR {{number(swapNetPayment,0)}}
+    distractors: ['EUR {{number(2*swapNetPayment,0)}}', 'EUR {{number(notional*500000*(floating+gap),0)}}', 'EUR {{number(notional*500000*floating,0)}}']
+    explanation: "{{notional}} million × ({{percent(floating+gap,1)}} − {{percent(floating,1)}}) × 180/360 = **EUR {{number(swapNetPayment,0)}}**. The rates are annual, so omitting the half-year fraction doubles the payment."
     difficulty: 1
+
 - id: cfa-de-par-swap-rate
   variantCount: 50
   parameters: {d1: {min: 0.97, max: 0.985, step: 0.001}, d2: {min: 0.93, max: 0.95, step: 0.002}, d3: {min: 0.87, max: 0.91, step: 0.001}}
-  derived: {result: (1-d3)/(d1+d2+d3)}
+  derived: {parSwapRate: (1-d3)/(d1+d2+d3)}
   example: {parameters: {d1: 0.98, d2: 0.94, d3: 0.88}, expected: 4.29%}
   questions:
   - stem: "The discount factors for one, two and three years are {{number(d1,3)}}, {{number(d2,3)}} and {{number(d3,3)}}. The fixed rate on a new three-year swap with annual payments is closest to:"
-    correct: '{{percent(result,2)}}'
+    correct: '{{percent(parSwapRate,2)}}'
     distractors: ['{{percent((1-d3)/3,2)}}', '{{percent((1/d3-1)/3,2)}}', '{{percent(1/d1-1,2)}}']
-    explanation: Swap rate = (1 − {{number(d3,3)}}) / {{number(d1+d2+d3,3)}} = **{{percent(result,2)}}**. Dividing by 3 rather than the sum of the factors leaves the fixed payments undiscounted.
+    explanation: Swap rate = (1 − {{number(d3,3)}}) / {{number(d1+d2+d3,3)}} = **{{percent(parSwapRate,2)}}**. Dividing by 3 rather than the sum of the factors leaves the fixed payments undiscounted.
     difficulty: 3
+
 - id: cfa-de-long-call-profit
   variantCount: 50
   parameters: {strike: {min: 40, max: 90, step: 5}, gap: {min: 7, max: 18, step: 0.5}, premium: {min: 2, max: 6, step: 0.1}}
@@ -100,6 +108,7 @@ templates:
     distractors: ['EUR {{number(100*gap,0)}}', 'EUR {{number(100*(gap+premium),0)}}', 'EUR {{number(100*(strike+gap-premium),0)}}']
     explanation: 100 × ({{number(strike+gap,2)}} − {{strike}} − {{number(premium,2)}}) = **EUR {{number(profit,0)}}**. The payoff of {{number(100*gap,0)}} ignores the premium paid.
     difficulty: 1
+
 - id: cfa-de-short-put-maximum-loss
   variantCount: 50
   parameters: {strike: {min: 30, max: 90, step: 5}, gap: {min: 1, max: 5, step: 1}, premium: {min: 1.2, max: 4.5, step: 0.1}}
@@ -111,6 +120,7 @@ templates:
     distractors: ['EUR {{number(strike,2)}}', 'EUR {{number(premium,2)}}', 'EUR {{number(loss+gap,2)}}']
     explanation: If the share falls to zero, the seller pays {{strike}} and keeps {{number(premium,2)}}, losing **EUR {{number(loss,2)}}**. The premium is the buyer's maximum loss, not the seller's.
     difficulty: 1
+
 - id: cfa-de-put-call-parity
   variantCount: 50
   parameters: {strike: {min: 50, max: 110, step: 5}, gap: {min: 1, max: 3, step: 0.5}, call: {min: 9, max: 14, step: 0.1}, rate: {min: 0.02, max: 0.05, step: 0.01}}
@@ -123,6 +133,7 @@ templates:
     distractors: ['EUR {{number(call-gap,2)}}', 'EUR {{number(2*call-put,2)}}', 'EUR {{number(call-gap+strike*rate,2)}}']
     explanation: p = c + PV(X) − S = {{number(call,2)}} + {{strike}}/{{number(1+rate,2)}} − {{number(spot,2)}} = **EUR {{number(put,2)}}**. Leaving the exercise price undiscounted overstates the put.
     difficulty: 2
+
 - id: cfa-de-put-call-forward-parity
   variantCount: 50
   parameters: {strike: {min: 60, max: 120, step: 5}, gap: {min: 4, max: 12, step: 0.5}, put: {min: 2, max: 6, step: 0.1}, rate: {min: 0.03, max: 0.06, step: 0.01}}
@@ -134,6 +145,7 @@ templates:
     distractors: ['EUR {{number(put+gap,2)}}', 'EUR {{number(put+strike+gap-strike/(1+rate),2)}}', 'EUR {{number(call-put,2)}}']
     explanation: c = {{number(put,2)}} + ({{number(strike+gap,2)}} − {{strike}})/{{number(1+rate,2)}} = **EUR {{number(call,2)}}**. Discounting only the exercise price treats the forward price as a spot price.
     difficulty: 3
+
 - id: cfa-de-binomial-call
   variantCount: 50
   parameters: {spot: {min: 40, max: 120, step: 2}, up: {min: 0.15, max: 0.3, step: 0.05}, down: {min: 0.1, max: 0.2, step: 0.05}, rate: {min: 0.02, max: 0.05, step: 0.01}}
@@ -145,6 +157,7 @@ templates:
     distractors: ['EUR {{number(probability*payoff,2)}}', 'EUR {{number(payoff/2/(1+rate),2)}}', 'EUR {{number((1-probability)*payoff/(1+rate),2)}}']
     explanation: The risk-neutral up probability is ({{number(1+rate,2)}} − {{number(1-down,2)}})/{{number(up+down,2)}} = {{number(probability,4)}}. Value = {{number(probability,4)}} × {{number(payoff,2)}}/{{number(1+rate,2)}} = **EUR {{number(call,2)}}**. Assuming equal probabilities ignores the no-arbitrage condition.
     difficulty: 3
+
 - id: cfa-de-hedge-ratio
   variantCount: 50
   parameters: {strike: {min: 50, max: 100, step: 5}, up: {min: 6, max: 22, step: 1}, down: {min: 6, max: 20, step: 1}}
@@ -156,6 +169,7 @@ templates:
     distractors: ['{{number(1000-shares,0)}} shares', '{{number(1000,0)}} shares', '{{number(1000*(up+down)/down,0)}} shares']
     explanation: The put pays 0 or {{down}}, so the hedge is 1,000 × {{down}}/({{strike+up}} − {{strike-down}}) ≈ **{{number(shares,0)}} shares**. Using the up-state gain of {{up}} gives the call's hedge ratio.
     difficulty: 2
+
 - id: cfa-de-call-lower-bound
   variantCount: 50
   parameters: {strike: {min: 40, max: 120, step: 5}, gap: {min: 3, max: 12, step: 0.5}, rate: {min: 0.03, max: 0.06, step: 0.01}}
@@ -167,6 +181,7 @@ templates:
     distractors: ['EUR {{number(gap,2)}}', 'EUR {{number(gap/(1+rate)**2,2)}}', 'EUR {{number(strike+gap-strike/(1+rate),2)}}']
     explanation: Lower bound = {{number(strike+gap,2)}} − {{strike}}/{{number(1+rate,2)}}² = **EUR {{number(bound,2)}}**. Spot minus the exercise price ignores that the exercise price is paid only in two years.
     difficulty: 2
+
 - id: cfa-de-rate-futures-gain
   variantCount: 50
   parameters: {contracts: {min: 5, max: 60, step: 1}, rate: {min: 2.5, max: 4.5, step: 0.05}, bps: {min: 10, max: 45, step: 1}}
