@@ -8,7 +8,7 @@ questions:
     distractors:
       - About two hundred pages.
       - Yes, you can keep it.
-      - I read it in the paper this morning.
+      - I read it in the paper.
     explanation: >-
       **Where** appelle un lieu. La réponse sur le journal reprend **paper** dans un autre sens.
     difficulty: 1
@@ -37,7 +37,7 @@ questions:
     correct: No thanks, I brought my own.
     distractors:
       - I'll be back on Thursday.
-      - She works in the purchasing department.
+      - She works in purchasing.
       - Yes, I liked it a lot.
     explanation: >-
       C’est une offre, refusée poliment. **I liked it** confond **would you like** (voulez-vous) et le verbe « aimer ».
@@ -87,7 +87,7 @@ questions:
     correct: Yes, the photos are excellent.
     distractors:
       - I'll help you look for it.
-      - Log in with your new password first.
+      - Log in first.
       - No, he doesn't.
     explanation: >-
       On approuve en citant les photos. **Look for** veut dire « chercher », alors que **look great** décrit l’aspect.
@@ -98,9 +98,9 @@ questions:
     distractors:
       - The cover is blue.
       - It was shipped last Saturday.
-      - Thanks, that's kind of you.
+      - Thanks, it fits well.
     explanation: >-
-      Demander l’horaire est une réaction naturelle avant d’accepter un remplacement. Le remerciement reviendrait à celui qui demande le service.
+      Demander l’horaire est une réaction naturelle avant d’accepter un remplacement. **Shipped** (expédié) ne fait qu’imiter **shift** (service).
     difficulty: 2
   - id: toeic-1-p2-11
     stem: Which apartment did the clients prefer?
@@ -126,7 +126,7 @@ questions:
     stem: How much does it cost to upgrade my seat?
     correct: Business class is full, I'm afraid.
     distractors:
-      - Please have a seat in the waiting area.
+      - Please have a seat.
       - Along the coast.
       - Yes, it was great.
     explanation: >-
@@ -146,7 +146,7 @@ questions:
     stem: What's the deadline for the travel article?
     correct: The editor just sent an e-mail about that.
     distractors:
-      - I usually travel by train when I go abroad.
+      - I usually travel by train.
       - The line was very long.
       - About a thousand words.
     explanation: >-
@@ -236,7 +236,7 @@ questions:
     stem: Would you mind checking these figures?
     correct: Not at all, leave them with me.
     distractors:
-      - Checkout is at eleven in the morning.
+      - Checkout is at eleven.
       - No, they aren't mine.
       - I paid by check.
     explanation: >-

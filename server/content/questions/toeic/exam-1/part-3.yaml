@@ -49,7 +49,7 @@ groups:
         correct: An appliance is faulty.
         distractors:
           - A delivery is late.
-          - A price was marked incorrectly.
+          - A price was wrong.
           - A box was damaged.
         explanation: >-
           La cafetière fuit : l’appareil est défectueux. Le carton a été jeté, pas abîmé.
@@ -57,7 +57,7 @@ groups:
       - stem: Why does the woman ask about a rewards program?
         correct: To locate a purchase record
         distractors:
-          - To offer the man a special discount
+          - To offer a discount
           - To sign up a new member
           - To conduct a survey
         explanation: >-
@@ -165,7 +165,7 @@ groups:
         correct: To attend a business event
         distractors:
           - To visit relatives
-          - To open a new branch office
+          - To open an office
           - To take a vacation
         explanation: >-
           Un **trade show** est un salon professionnel. Le billet de train ne suffit pas à conclure à des vacances.
@@ -199,7 +199,7 @@ groups:
       - stem: What does the woman suggest?
         correct: Serving a different dish
         distractors:
-          - Contacting another fish supplier
+          - Changing suppliers
           - Closing early
           - Hiring a cook
         explanation: >-
@@ -208,7 +208,7 @@ groups:
       - stem: What will the woman do at four o'clock?
         correct: Speak to some employees
         distractors:
-          - Print some updated menus
+          - Print new menus
           - Buy ingredients
           - Set the tables
         explanation: >-
@@ -227,7 +227,7 @@ groups:
         correct: Request reimbursement
         distractors:
           - Book a business trip
-          - Install some new software
+          - Install software
           - Edit some pictures
         explanation: >-
           **Submit my expenses**, c’est déposer une note de frais. Le voyage à Denver a déjà eu lieu.
@@ -299,7 +299,7 @@ groups:
       - stem: What are the speakers planning?
         correct: A celebration for a colleague
         distractors:
-          - The opening of a neighborhood café
+          - The opening of a café
           - A cooking class
           - A client dinner
         explanation: >-
@@ -342,7 +342,7 @@ groups:
       - stem: What does the man ask about?
         correct: An after-hours return
         distractors:
-          - Additional insurance coverage
+          - Insurance coverage
           - A weekend discount
           - Driving directions
         explanation: >-
@@ -392,7 +392,7 @@ groups:
       - stem: What does the man want to do on the train?
         correct: Review a presentation
         distractors:
-          - Sort some fabric samples
+          - Sort some samples
           - Have breakfast
           - Phone a factory
         explanation: >-
@@ -456,7 +456,7 @@ groups:
       - stem: Why is the woman visiting the building?
         correct: To interview for a job
         distractors:
-          - To buy an insurance policy
+          - To buy insurance
           - To see a dentist
           - To deliver a document
         explanation: >-

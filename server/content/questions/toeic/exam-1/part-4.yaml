@@ -28,7 +28,7 @@ groups:
       - stem: What will happen next Monday?
         correct: Some maintenance will begin.
         distractors:
-          - The store will close for three days.
+          - The store will be closed.
           - A new branch will open.
           - Parking fees will rise.
         explanation: >-
@@ -42,7 +42,7 @@ groups:
       - stem: What is the purpose of the call?
         correct: To describe a rental opportunity
         distractors:
-          - To announce an increase in the rent
+          - To announce a rent increase
           - To cancel a viewing
           - To confirm a furniture order
         explanation: >-
@@ -60,7 +60,7 @@ groups:
       - stem: Why does the speaker say, "the last one was taken in a day"?
         correct: To encourage a quick response
         distractors:
-          - To apologize for an advertising error
+          - To apologize for an error
           - To praise a coworker
           - To justify a price
         explanation: >-
@@ -115,7 +115,7 @@ groups:
       - stem: According to the speaker, what makes Tallybook unique?
         correct: Its round-the-clock advice
         distractors:
-          - Its large number of customers
+          - Its many customers
           - Its family ownership
           - Its low monthly price
         explanation: >-
@@ -202,7 +202,7 @@ groups:
       - stem: What is the report mainly about?
         correct: A company's first physical store
         distractors:
-          - The reopening of a theater for plays
+          - The reopening of a theater
           - A new hiking trail
           - A city election
         explanation: >-
@@ -274,7 +274,7 @@ groups:
         correct: A welcome for new staff
         distractors:
           - A book launch
-          - An annual shareholder meeting
+          - A shareholder meeting
           - A cooking contest
         explanation: >-
           Le déjeuner accueille les nouveaux commerciaux. L’entreprise est un éditeur, mais aucun lancement n’est cité.

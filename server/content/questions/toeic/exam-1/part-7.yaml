@@ -13,7 +13,7 @@ groups:
       - stem: What is the purpose of the notice?
         correct: To announce a temporary closure
         distractors:
-          - To advertise a sale on children's clothing
+          - To advertise a clothing sale
           - To introduce a delivery service
           - To recruit sales staff
         explanation: >-
@@ -22,8 +22,8 @@ groups:
       - stem: What is indicated about items purchased on March 5?
         correct: They have a longer return period.
         distractors:
-          - They will be sold without their tags.
-          - They must be paid for downstairs.
+          - They will have no tags.
+          - They are paid for downstairs.
           - They cannot be exchanged.
         explanation: >-
           Du 3 au 7 mars, le délai de retour passe de 30 à 60 jours. Les étiquettes doivent au contraire rester attachées.
@@ -52,7 +52,7 @@ groups:
       - stem: At 8:47 A.M., what does Ms. Voss most likely mean when she writes, "That works"?
         correct: The intern can bring the keys.
         distractors:
-          - Mr. Mehta should postpone his call.
+          - Mr. Mehta should call her.
           - A lock has been repaired.
           - She will ride to the office.
         explanation: >-
@@ -99,7 +99,7 @@ groups:
       - stem: Why was the e-mail sent?
         correct: To report a schedule change
         distractors:
-          - To confirm that a refund was issued
+          - To confirm a refund
           - To offer a better seat
           - To request payment
         explanation: >-
@@ -136,7 +136,7 @@ groups:
       - stem: What is required of applicants?
         correct: Knowledge of a second language
         distractors:
-          - Experience with page layout software
+          - Page layout skills
           - A degree in geography
           - Published articles
         explanation: >-
@@ -165,7 +165,7 @@ groups:
       - stem: Why is the branch changing its hours?
         correct: To respond to customer comments
         distractors:
-          - To match a competing bank's schedule
+          - To match a competitor
           - To reduce its costs
           - To comply with a law
         explanation: >-
@@ -202,7 +202,7 @@ groups:
       - stem: What is the article mainly about?
         correct: The conversion of a building
         distractors:
-          - The history of a local flour company
+          - The history of a company
           - A shortage of housing
           - A developer's retirement
         explanation: >-
@@ -248,7 +248,7 @@ groups:
       - stem: How did Hugo help Ms. Smit?
         correct: He helped her replace some materials.
         distractors:
-          - He tracked down a package lost in the mail.
+          - He tracked down a lost package.
           - He moved a desk into her room.
           - He recommended a café.
         explanation: >-
@@ -309,8 +309,8 @@ groups:
       - stem: At 2:10 P.M., what does Mr. Frey imply when he writes, "There are 6,000 copies"?
         correct: A task would take too much work.
         distractors:
-          - Too many catalogs were ordered this year.
-          - There are enough catalogs to mail.
+          - Too many catalogs were ordered.
+          - There are enough catalogs.
           - A delivery is incomplete.
         explanation: >-
           Il objecte que coller 6 000 étiquettes serait trop long, d’où la réponse sur la machine. Il ne conteste pas le tirage.
@@ -344,7 +344,7 @@ groups:
       - stem: What is the main purpose of the letter?
         correct: To propose extending a contract
         distractors:
-          - To demand an overdue rent payment
+          - To demand overdue rent
           - To order some flowers
           - To announce a building's sale
         explanation: >-
@@ -362,7 +362,7 @@ groups:
       - stem: What is suggested about Ms. Whitlock?
         correct: She has discussed a need for more room.
         distractors:
-          - She has complained about the heating system.
+          - She has complained about the heating.
           - She plans to leave in December.
           - She owns the arcade.
         explanation: >-
@@ -645,7 +645,7 @@ groups:
       - stem: What is suggested about Mr. Keane?
         correct: He is staying at a partner hotel.
         distractors:
-          - He is organizing a conference on architecture.
+          - He is organizing a conference.
           - He lives in Port Elwin.
           - He is traveling with a group.
         explanation: >-
@@ -704,7 +704,7 @@ groups:
       - stem: What is NOT a requirement for entering the contest?
         correct: Having a Harwick Bank account
         distractors:
-          - Being located within Harwick County
+          - Being based in the county
           - Having a small staff
           - Submitting a plan
         explanation: >-

@@ -6,7 +6,7 @@ questions:
     stem: Who should I give this application to?
     correct: The woman at the front desk.
     distractors:
-      - It doesn't apply to us.
+      - I don't think that rule applies to us.
       - By Thursday afternoon.
       - Yes, you should.
     explanation: >-
@@ -17,7 +17,7 @@ questions:
     correct: There's a bank around the corner.
     distractors:
       - I've changed my mind.
-      - About three hundred dollars.
+      - About three hundred dollars in small bills.
       - Not very many.
     explanation: >-
       On indique un lieu où changer de l’argent. **Change my mind** signifie « changer d’avis ».
@@ -46,7 +46,7 @@ questions:
     stem: Can I try this jacket on?
     correct: Sure, the fitting rooms are over there.
     distractors:
-      - I tried calling twice.
+      - I tried calling the manager twice this morning.
       - It's been on all day.
       - A packet of ten.
     explanation: >-
@@ -104,7 +104,7 @@ questions:
     difficulty: 1
   - id: toeic-2-p2-11
     stem: Let's go over the contract before the client gets here.
-    correct: Good idea, I'll print two copies.
+    correct: Sure, I'll print it.
     distractors:
       - It's over the bridge.
       - I lost contact with him.
@@ -126,7 +126,7 @@ questions:
     stem: Isn't the rent due today?
     correct: I paid it online last night.
     distractors:
-      - Yes, I went today.
+      - Yes, I went there earlier today.
       - A two-bedroom apartment.
       - I don't have much to do.
     explanation: >-
@@ -136,7 +136,7 @@ questions:
     stem: What did you think of the last candidate?
     correct: She has a lot of experience.
     distractors:
-      - It lasted an hour.
+      - It lasted a little over an hour.
       - What date suits you best?
       - I think I can.
     explanation: >-
@@ -157,7 +157,7 @@ questions:
     correct: There's another box in the back.
     distractors:
       - I go running every morning.
-      - At the shopping mall on Route Nine.
+      - At the new shopping mall on Route Nine.
       - Yes, it's a very low price.
     explanation: >-
       **Run low on** signifie « commencer à manquer de » : on signale une réserve. Il n’est pas question de course à pied.
@@ -178,7 +178,7 @@ questions:
     distractors:
       - Every day except Sunday.
       - She deserves the credit.
-      - Yes, we certainly do.
+      - Yes, I accepted the job.
     explanation: >-
       Aucune carte n’est acceptée : seules les espèces le sont. On ne répond pas à **which** par **yes**.
     difficulty: 2
@@ -197,7 +197,7 @@ questions:
     correct: Thanks, but the hotel has a shuttle.
     distractors:
       - I haven't finished that book.
-      - You can pay the tax later.
+      - You can pay the tax at the end of the year.
       - No, I didn't like him.
     explanation: >-
       L’offre est déclinée grâce à la navette. **Book** est ici le verbe « réserver », pas un livre.
@@ -227,7 +227,7 @@ questions:
     correct: We've been busy with customers all day.
     distractors:
       - You can keep the change.
-      - Because it's playing at the theater.
+      - Because it's playing at the theater downtown.
       - Yes, it has a nice view.
     explanation: >-
       L’affluence explique le retard. Méfie-toi de **because** : la suite parle d’un spectacle.
@@ -237,7 +237,7 @@ questions:
     correct: We could show it to a few of them.
     distractors:
       - Please peel the potatoes.
-      - It's covered by our insurance.
+      - The damage is covered by our insurance.
       - He resigned in May.
     explanation: >-
       Face au doute, on propose de tester la couverture. **Covered** reprend **cover** au sens de l’assurance.
