@@ -1,0 +1,87 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import type { Platform } from '../platform';
+import { setCurrentPlatform } from './currentPlatform';
+import { httpClient, sessionRejections } from './httpClient';
+import { liveUpdates } from './liveUpdates';
+import { restorePreferences } from './preferenceStorage';
+import { restoreServerClock, suspendServerClock } from './serverClock';
+import {
+  closeSession,
+  expireSession,
+  flushQueryCache,
+  restoreSession,
+  wipeLocalData,
+} from './session';
+import { resumeWriteQueues } from './writeQueue';
+
+function resumeNetworkActivity(): void {
+  if (onlineManager.isOnline()) {
+    resumeWriteQueues();
+    liveUpdates.connect();
+  }
+}
+
+function watchConnectivity({ connectivity }: Platform): () => void {
+  onlineManager.setEventListener(setOnline => {
+    setOnline(connectivity.isOnline());
+    return connectivity.subscribe(setOnline);
+  });
+  return onlineManager.subscribe(isOnline =>
+    isOnline ? resumeNetworkActivity() : liveUpdates.disconnect(),
+  );
+}
+
+function watchAppState(): () => void {
+  let resumeServerClock: (() => void) | undefined;
+  const subscription = AppState.addEventListener('change', state => {
+    if (state === 'background') {
+      resumeServerClock ??= suspendServerClock();
+      focusManager.setFocused(false);
+      liveUpdates.disconnect();
+      flushQueryCache();
+    } else if (state === 'active') {
+      resumeServerClock?.();
+      resumeServerClock = undefined;
+      focusManager.setFocused(true);
+      resumeNetworkActivity();
+    }
+  });
+  return () => subscription.remove();
+}
+
+function watchSessionRejections(): () => void {
+  return sessionRejections.add(error => {
+    const ending =
+      error.code === 'accountClosed'
+        ? wipeLocalData('accountClosed')
+        : expireSession();
+    ending.catch(console.error);
+  });
+}
+
+let stopWatchers: (() => void)[] = [];
+
+/** Binds the services to `platform` and restores everything that the first render needs. */
+export async function startServices(platform: Platform): Promise<void> {
+  await stopServices();
+  setCurrentPlatform(platform);
+  httpClient.defaults.baseURL = platform.apiUrl;
+  stopWatchers = [
+    watchConnectivity(platform),
+    watchAppState(),
+    watchSessionRejections(),
+  ];
+  const [stopSavingPreferences] = await Promise.all([
+    restorePreferences(platform.keyValueStorage),
+    restoreServerClock(platform.clock, platform.keyValueStorage),
+    restoreSession(),
+  ]);
+  stopWatchers.push(stopSavingPreferences);
+}
+
+/** Saves pending changes and releases every timer, socket and listener. */
+export async function stopServices(): Promise<void> {
+  stopWatchers.splice(0).forEach(stopWatcher => stopWatcher());
+  await closeSession();
+}
