@@ -14,7 +14,7 @@ export class ApiError extends Error {
     readonly problem: Problem,
     readonly retryAfterSeconds?: number,
   ) {
-    const code = problem.code ?? (status >= 500 ? 'internal' : 'unknown');
+    const code = problem.code ?? (status >= 500 ? 'internalError' : 'unknown');
     super(`API request failed with status ${status} and code ${code}`);
     this.name = 'ApiError';
     this.code = code;

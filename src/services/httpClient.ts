@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { createEventChannel } from '../platform/eventChannel';
 import { getSessionToken } from '../store/session';
-import { createListeners } from '../utils/listeners';
 import { ApiError, createOfflineError, toApiError } from './apiError';
 import { recordServerTime } from './serverClock';
 
@@ -15,7 +15,7 @@ export const httpClient = axios.create({
 });
 
 /** Receives each 401 or `accountClosed` answer to the current session's token. */
-export const sessionRejections = createListeners<ApiError>();
+export const sessionRejections = createEventChannel<ApiError>();
 
 function readServerTime(response?: AxiosResponse): void {
   const serverTimeMs = Number(response?.headers['x-server-time']);

@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { startLanguageSync } from '../i18n';
 import type { Platform } from '../platform';
 import { setCurrentPlatform } from './currentPlatform';
 import { httpClient, sessionRejections } from './httpClient';
@@ -51,7 +52,7 @@ function watchAppState(): () => void {
 }
 
 function watchSessionRejections(): () => void {
-  return sessionRejections.add(error => {
+  return sessionRejections.subscribe(error => {
     const ending =
       error.code === 'accountClosed'
         ? wipeLocalData('accountClosed')
@@ -60,24 +61,27 @@ function watchSessionRejections(): () => void {
   });
 }
 
-let stopWatchers: (() => void)[] = [];
+const stopWatchers: (() => void)[] = [];
 
 /** Binds the services to `platform` and restores everything that the first render needs. */
 export async function startServices(platform: Platform): Promise<void> {
   await stopServices();
   setCurrentPlatform(platform);
   httpClient.defaults.baseURL = platform.apiUrl;
-  stopWatchers = [
+  stopWatchers.push(
     watchConnectivity(platform),
     watchAppState(),
     watchSessionRejections(),
-  ];
+  );
   const [stopSavingPreferences] = await Promise.all([
     restorePreferences(platform.keyValueStorage),
     restoreServerClock(platform.clock, platform.keyValueStorage),
     restoreSession(),
   ]);
-  stopWatchers.push(stopSavingPreferences);
+  stopWatchers.push(
+    stopSavingPreferences,
+    startLanguageSync(platform.locale.getLanguageTags()[0] ?? 'fr'),
+  );
 }
 
 /** Saves pending changes and releases every timer, socket and listener. */

@@ -1,6 +1,6 @@
 import { onlineManager, type QueryKey } from '@tanstack/react-query';
+import { createEventChannel } from '../../platform/eventChannel';
 import { getBackoffDelayMs } from '../../utils/backoff';
-import { createListeners } from '../../utils/listeners';
 import { sendApiRequest } from '../api';
 import { ApiError, createOfflineError, isTransientError } from '../apiError';
 import type { ApiPath, ApiResult, WriteMethod } from '../apiTypes';
@@ -24,9 +24,9 @@ export class WriteQueue {
   private failureCount = 0;
   private blockingError: ApiError | null = null;
   private state: WriteQueueState | undefined;
-  private readonly changes = createListeners();
-  private readonly successes = createListeners<[QueuedWrite, unknown]>();
-  private readonly refusals = createListeners<[QueuedWrite, ApiError]>();
+  private readonly changes = createEventChannel<void>();
+  private readonly successes = createEventChannel<[QueuedWrite, unknown]>();
+  private readonly refusals = createEventChannel<[QueuedWrite, ApiError]>();
 
   constructor(private readonly maxRetryDelayMs: number) {}
 
@@ -39,7 +39,7 @@ export class WriteQueue {
   /** Stops sending. The writes stay in storage for the next `open`. */
   async close(): Promise<void> {
     const { journal } = this;
-    clearTimeout(this.retryTimer);
+    this.cancelRetry();
     this.journal = undefined;
     this.sending = undefined;
     this.failureCount = 0;
@@ -54,7 +54,7 @@ export class WriteQueue {
   ): Promise<TypedQueuedWrite<M, P>> {
     const write = await this.getJournal().append(request as WriteRequest);
     this.publishChange();
-    if (!this.blockingError) {
+    if (!this.retryTimer) {
       this.resume();
     }
     return write as unknown as TypedQueuedWrite<M, P>;
@@ -65,7 +65,7 @@ export class WriteQueue {
     if (!this.journal || this.sending || !onlineManager.isOnline()) {
       return;
     }
-    clearTimeout(this.retryTimer);
+    this.cancelRetry();
     this.sending = this.sendPending(this.journal);
   }
 
@@ -99,7 +99,7 @@ export class WriteQueue {
     this.publishChange();
   }
 
-  readonly subscribe = this.changes.add;
+  readonly subscribe = this.changes.subscribe;
 
   readonly getState = (): WriteQueueState =>
     (this.state ??= {
@@ -122,7 +122,7 @@ export class WriteQueue {
     path: P,
     listener: (result: ApiResult<M, P>, write: TypedQueuedWrite<M, P>) => void,
   ): () => void {
-    return this.successes.add(([write, result]) =>
+    return this.successes.subscribe(([write, result]) =>
       filterWrites([write], method, path).forEach(match =>
         listener(result as ApiResult<M, P>, match),
       ),
@@ -135,7 +135,7 @@ export class WriteQueue {
     path: P,
     listener: (error: ApiError, write: TypedQueuedWrite<M, P>) => void,
   ): () => void {
-    return this.refusals.add(([write, error]) =>
+    return this.refusals.subscribe(([write, error]) =>
       filterWrites([write], method, path).forEach(match =>
         listener(error, match),
       ),
@@ -165,7 +165,7 @@ export class WriteQueue {
     }
     this.sending = undefined;
     staleKeys.forEach(queryKey => queryClient.invalidateQueries({ queryKey }));
-    if (journal.pending.size > 0 && !this.blockingError) {
+    if (journal.pending.size > 0 && !this.retryTimer) {
       this.resume();
     }
   }
@@ -221,6 +221,11 @@ export class WriteQueue {
     );
     this.retryTimer = setTimeout(() => this.resume(), delayMs);
     this.publishChange();
+  }
+
+  private cancelRetry(): void {
+    clearTimeout(this.retryTimer);
+    this.retryTimer = undefined;
   }
 
   private getJournal(): WriteJournal {

@@ -1,0 +1,2 @@
+export { createHome, createUser } from './fixtures';
+export { createApiError, TestApi, type RecordedRequest } from './TestApi';

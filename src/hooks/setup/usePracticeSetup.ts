@@ -1,0 +1,2 @@
+/** Runs the practice feature's listeners for the whole session. */
+export function usePracticeSetup(): void {}

@@ -1,0 +1,2 @@
+/** Runs the premium feature's listeners for the whole session. */
+export function usePremiumSetup(): void {}

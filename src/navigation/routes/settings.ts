@@ -1,0 +1,14 @@
+import { TemporaryScreen } from '../TemporaryScreen';
+import type { ScreenMap } from '../types';
+
+export type SettingsParamList = {
+  Settings: undefined;
+  EditProfile: undefined;
+  Legal: { document: 'terms' | 'privacy' };
+};
+
+export const settingsScreens: ScreenMap<SettingsParamList> = {
+  Settings: { component: TemporaryScreen, path: 'settings' },
+  EditProfile: { component: TemporaryScreen },
+  Legal: { component: TemporaryScreen },
+};
