@@ -1,10 +1,18 @@
 import { useQuery } from '@tanstack/react-query';
-import { createContext, useContext, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  type ReactNode,
+} from 'react';
 import { api } from '../services/api';
 import type { Schemas } from '../services/apiTypes';
 import type { ScopedStorage } from '../services/scopedStorage';
-import { currentUserKey } from '../services/session';
+import { currentUserKey, setCurrentUser } from '../services/session';
+import { writeQueue } from '../services/writeQueue';
 import type { Session } from '../store/session';
+import { usePendingWrites } from './usePendingWrites';
 
 const SessionContext = createContext<Session | null>(null);
 const CurrentUserContext = createContext<Schemas['User'] | null>(null);
@@ -18,10 +26,20 @@ export function CurrentUserProvider({
   session,
   children,
 }: CurrentUserProviderProps) {
-  const { data: user = session.user } = useQuery({
+  const { data: serverUser = session.user } = useQuery({
     queryKey: currentUserKey,
     queryFn: ({ signal }) => api.get('/me', { signal }),
   });
+  const pendingUpdates = usePendingWrites('patch', '/me');
+  const user = useMemo(
+    () =>
+      pendingUpdates.reduce(
+        (updatedUser, { body }) => ({ ...updatedUser, ...body }),
+        serverUser,
+      ),
+    [pendingUpdates, serverUser],
+  );
+  useEffect(() => writeQueue.onSuccess('patch', '/me', setCurrentUser), []);
   return (
     <SessionContext value={session}>
       <CurrentUserContext value={user}>{children}</CurrentUserContext>

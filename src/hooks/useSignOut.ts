@@ -14,7 +14,7 @@ function countUnsentWrites(): number {
 
 /** Returns the sign-out action. It asks first when writes are unsent. */
 export function useSignOut(): () => Promise<void> {
-  const { t } = useTranslation();
+  const { t } = useTranslation('shell');
   return async () => {
     const count = countUnsentWrites();
     if (

@@ -32,7 +32,10 @@ function ThemedContainer({
   const { isDark, colors } = useTheme();
   const theme = useMemo(() => {
     const base = isDark ? DarkTheme : DefaultTheme;
-    return { ...base, colors: { ...base.colors, background: colors.background } };
+    return {
+      ...base,
+      colors: { ...base.colors, background: colors.background },
+    };
   }, [isDark, colors]);
   return (
     <NavigationContainer

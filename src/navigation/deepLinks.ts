@@ -2,16 +2,18 @@ import {
   getActionFromState,
   getStateFromPath,
   type NavigationAction,
+  type PathConfigMap,
 } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
 import { create } from 'zustand';
 import { mainScreens } from './mainScreens';
 import { navigationRef } from './navigationRef';
+import type { MainParamList } from './types';
 
 const URL_PREFIX = 'jalon://';
 
-const linkConfig = {
+const linkConfig: { screens: PathConfigMap<MainParamList> } = {
   screens: {
     ...Object.fromEntries(
       Object.entries(mainScreens).flatMap(([name, { path }]) =>

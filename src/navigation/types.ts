@@ -1,6 +1,12 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
-import type { NativeStackNavigationOptions, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type {
+  NativeStackNavigationOptions,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { CvParamList } from './routes/cv';
 import type { EditorParamList } from './routes/editor';
@@ -34,16 +40,29 @@ export type AuthParamList = {
 export type MainParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   FailedWrites: undefined;
-} & CvParamList & EditorParamList & ForumParamList & HousingParamList & JobsParamList & ModerationParamList & NotificationsParamList & PracticeParamList & PremiumParamList & RecruiterParamList & SettingsParamList & StudyParamList;
+} & CvParamList &
+  EditorParamList &
+  ForumParamList &
+  HousingParamList &
+  JobsParamList &
+  ModerationParamList &
+  NotificationsParamList &
+  PracticeParamList &
+  PremiumParamList &
+  RecruiterParamList &
+  SettingsParamList &
+  StudyParamList;
 
 export type AppParamList = AuthParamList & MainParamList;
 
-export type ScreenProps<Name extends keyof AppParamList> = NativeStackScreenProps<AppParamList, Name>;
+export type ScreenProps<Name extends keyof AppParamList> =
+  NativeStackScreenProps<AppParamList, Name>;
 
-export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
-  BottomTabScreenProps<TabParamList, Name>,
-  NativeStackScreenProps<AppParamList>
->;
+export type TabScreenProps<Name extends keyof TabParamList> =
+  CompositeScreenProps<
+    BottomTabScreenProps<TabParamList, Name>,
+    NativeStackScreenProps<AppParamList>
+  >;
 
 export type AppNavigation = ScreenProps<keyof AppParamList>['navigation'];
 

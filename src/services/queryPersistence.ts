@@ -23,7 +23,7 @@ interface Manifest {
 
 function splitIntoChunks(text: string): string[] {
   const chunks: string[] = [];
-  for (let start = 0; start < text.length; ) {
+  for (let start = 0; start < text.length;) {
     let end = start + CHUNK_LENGTH;
     // Half of a surrogate pair has no UTF-8 encoding.
     if ((text.codePointAt(end - 1) ?? 0) > 0xffff) {
@@ -134,7 +134,10 @@ export class QueryPersister {
       updatedAt: dataUpdatedAt,
       chunkKeys: isUnchanged ? previousKeys : await this.writeChunks(data),
     };
-    await this.storage.setItem(MANIFEST_PREFIX + hash, JSON.stringify(manifest));
+    await this.storage.setItem(
+      MANIFEST_PREFIX + hash,
+      JSON.stringify(manifest),
+    );
     this.chunkKeysByHash.set(hash, manifest.chunkKeys);
     this.savedDataByHash.set(hash, data);
     if (!isUnchanged) {

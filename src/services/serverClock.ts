@@ -1,5 +1,8 @@
 import type { Clock, KeyValueStorage } from '../platform';
 
+// React Native provides this global, and its type definitions omit it.
+declare const performance: { now(): number };
+
 const OFFSET_KEY = 'device/clockOffsetMs';
 
 /** Differences below this are network latency, so the clock ignores them. */
@@ -65,7 +68,8 @@ export function suspendServerClock(): () => void {
   const suspendedServerTimeMs = getServerNow();
   const suspendedWallTimeMs = deviceClock.now();
   return () => {
-    const estimateMs = suspendedServerTimeMs + deviceClock.now() - suspendedWallTimeMs;
+    const estimateMs =
+      suspendedServerTimeMs + deviceClock.now() - suspendedWallTimeMs;
     anchor = createAnchor(Math.max(estimateMs, getServerNow()));
   };
 }

@@ -12,5 +12,8 @@ export const housingScreens: ScreenMap<HousingParamList> = {
   HousingDetail: { component: TemporaryScreen, path: 'housing/:listingId' },
   HousingForm: { component: TemporaryScreen },
   Inbox: { component: TemporaryScreen, path: 'inbox' },
-  Conversation: { component: TemporaryScreen, path: 'inbox/:listingId/:participantId' },
+  Conversation: {
+    component: TemporaryScreen,
+    path: 'inbox/:listingId/:participantId',
+  },
 };

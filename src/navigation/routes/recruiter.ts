@@ -8,5 +8,8 @@ export type RecruiterParamList = {
 
 export const recruiterScreens: ScreenMap<RecruiterParamList> = {
   RecruiterSpace: { component: TemporaryScreen, path: 'recruiter' },
-  Applicants: { component: TemporaryScreen, path: 'recruiter/offers/:offerId/applicants' },
+  Applicants: {
+    component: TemporaryScreen,
+    path: 'recruiter/offers/:offerId/applicants',
+  },
 };

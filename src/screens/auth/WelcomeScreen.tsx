@@ -1,0 +1,91 @@
+import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
+import Mail from 'lucide-react-native/icons/mail';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { AuthErrorNotice } from '../../components/auth/AuthErrorNotice';
+import {
+  Button,
+  HighlightedTitle,
+  Illustration,
+  Logo,
+  Notice,
+  Row,
+  Screen,
+  Stack,
+  Text,
+} from '../../components/ui';
+import { usePasskeySignIn } from '../../hooks/queries/useAuth';
+import type { ScreenProps } from '../../navigation/types';
+import { usePlatform } from '../../platform';
+import { useSessionStore } from '../../store/session';
+import { spacing } from '../../theme';
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+  const { t } = useTranslation(['auth', 'common']);
+  const { width, height } = useWindowDimensions();
+  const hasPasskeys = usePlatform().passkeys.isSupported();
+  const endReason = useSessionStore(state => state.endReason);
+  const passkeySignIn = usePasskeySignIn();
+
+  const footer = (
+    <>
+      <AuthErrorNotice error={passkeySignIn.error} />
+      {passkeySignIn.data === false && (
+        <Notice message={t('welcome.noPasskey')} />
+      )}
+      {passkeySignIn.isIdle && endReason === 'expired' && (
+        <Notice message={t('welcome.expired')} />
+      )}
+      {passkeySignIn.isIdle && endReason === 'accountClosed' && (
+        <Notice tone="danger" message={t('common:errors.accountClosed')} />
+      )}
+      {hasPasskeys && (
+        <Button
+          icon={Fingerprint}
+          label={t('welcome.passkey')}
+          loading={passkeySignIn.isPending}
+          onPress={passkeySignIn.mutate}
+        />
+      )}
+      <Button
+        icon={Mail}
+        variant={hasPasskeys ? 'outline' : 'primary'}
+        label={t('welcome.email')}
+        onPress={() => navigation.navigate('Email')}
+      />
+      <Text
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        style={{ marginTop: spacing.xs }}
+      >
+        {t('welcome.footnote')}
+      </Text>
+    </>
+  );
+
+  return (
+    <Screen
+      footer={footer}
+      header={
+        <Row gap={10}>
+          <Logo size={36} />
+          <Text variant="subtitle">{t('common:appName')}</Text>
+        </Row>
+      }
+    >
+      <Stack align="center">
+        <Illustration
+          name="welcome"
+          width={Math.min(width - 2 * spacing.screen, (height - 480) * 1.05)}
+        />
+      </Stack>
+      <Stack gap={spacing.sm} style={{ marginTop: spacing.xs }}>
+        <HighlightedTitle variant="display" text={t('welcome.title')} />
+        <Text variant="reading" color="textSecondary">
+          {t('welcome.message')}
+        </Text>
+      </Stack>
+    </Screen>
+  );
+}
