@@ -18,8 +18,19 @@ export function LastScoreCard({ score }: { score?: Schemas['HomeScore'] }) {
     }
   }
 
+  const value =
+    score && (score.scaledScore ?? `${score.scoreCorrect}/${score.total}`);
+  const caption = score?.scaledScore
+    ? t('score.toeicEstimate')
+    : (score?.exam ?? t('score.none'));
+
   return (
-    <Card padding={spacing.sm} onPress={openScore} style={styles.card}>
+    <Card
+      aria-label={[t('score.title'), value, caption].filter(Boolean).join(', ')}
+      padding={spacing.sm}
+      onPress={openScore}
+      style={styles.card}
+    >
       <Text variant="caption" color="textSecondary">
         {t('score.title')}
       </Text>
@@ -30,15 +41,15 @@ export function LastScoreCard({ score }: { score?: Schemas['HomeScore'] }) {
             numberOfLines={1}
             adjustsFontSizeToFit
           >
-            {score.scaledScore ?? `${score.scoreCorrect}/${score.total}`}
+            {value}
           </Text>
           <Text variant="micro" color="textSecondary">
-            {score.scaledScore ? t('score.toeicEstimate') : score.exam}
+            {caption}
           </Text>
         </>
       ) : (
         <Text variant="caption" weight="bold">
-          {t('score.none')}
+          {caption}
         </Text>
       )}
     </Card>

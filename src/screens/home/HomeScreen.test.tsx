@@ -158,7 +158,7 @@ test.each([
   ['recruiter', 'Recruiter space', 'RecruiterSpace'],
   ['editor', 'Editor console', 'EditorConsole'],
   ['editor', 'Moderation', 'ModerationQueue'],
-])('the drawer of a %s has "%s"', async (role, label, expectedRoute) => {
+])('the drawer for role %s has "%s"', async (role, label, expectedRoute) => {
   await renderApp({ user: { role } });
   await pressButton('Open the menu');
 
