@@ -276,7 +276,7 @@ templates:
     W: Yes. I don't like to complain, but {{problem.said}}.
     M2: And we chose this place because a colleague spoke so highly of it. We came all the way across town.
     M: I'm very sorry, and I'll see to it immediately. It's no excuse, but {{excuse.said}}, so things aren't running as smoothly as they should. Please let me offer you {{gesture.said}}.
-    W: That's kind of you. We appreciate your coming over in person.
+    W: That's kind of you. We do appreciate your coming over to talk to us in person.
   questions:
   - stem: What does the woman complain about?
     correct: '{{problem.option}}'
@@ -444,11 +444,11 @@ templates:
     meaning:
       columns: [said, option]
       rows:
-      - Maybe Jonas could run the kitchen in my place | Jonas is not ready to lead a team.
-      - Maybe Jonas could teach the trainee in my place | Jonas cannot train others yet.
-      - Maybe Jonas could do the weekly ordering for me | Jonas does not know the suppliers.
-      - Maybe Jonas could prepare my special sauces | Jonas has not learned the recipes.
-      - Maybe Jonas could do the evening's accounts for me | Jonas should not handle the money yet.
+      - Maybe Jonas could run the kitchen in my place | To object to Jonas supervising the cooks
+      - Maybe Jonas could teach the trainee in my place | To object to Jonas instructing a beginner
+      - Maybe Jonas could do the weekly ordering for me | To object to Jonas buying supplies
+      - Maybe Jonas could prepare my special sauces | To object to Jonas making certain recipes
+      - Maybe Jonas could do the evening's accounts for me | To object to Jonas handling the finances
     advice:
       columns: [said, option]
       rows:
@@ -470,7 +470,7 @@ templates:
     correct: '{{reason.option}}'
     distractorsFrom: reason.option
     explanation: Son motif, **« {{reason.said}} »**, correspond à « {{reason.option}} » et non à « {{distractors[0]}} ».
-  - stem: What does the woman imply when she says, "He only started on Monday"?
+  - stem: Why does the woman say, "He only started on Monday"?
     correct: '{{meaning.option}}'
     distractorsFrom: meaning.option
     explanation: Elle écarte l’idée **« {{meaning.said}} »**, car Jonas débute. « {{distractors[0]}} » concerne une tâche dont personne ne parle.

@@ -320,7 +320,7 @@ templates:
       - film our staff talking about their work | Making a video
       - call some of the people who used to work here | Contacting former employees
   script: |
-    W: How's the search going, Greg? We need those {{staff.said}} by the start of next month.
+    W: How's the search going, Greg? By the start of next month, we need six more {{staff.said}}.
     M: Not well, I'm afraid. The advertisement has been up for three weeks, and we've only had two replies.
     W: Only two? Last year we had dozens. What do you think is putting people off?
     M: If you ask me, it's because {{cause.said}}.

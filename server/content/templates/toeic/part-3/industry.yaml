@@ -181,7 +181,7 @@ templates:
   script: |
     M: Dispatch, this is Tony in truck nine. I'm trying to make the Pemberton delivery, but {{problem.said}}.
     W: That's all we need today. Is that your last stop?
-    M: No, I have two more after this one. And I'm not happy about sitting here with this load, because {{cargo.said}}.
+    M: No, I have two more after this one. And I'll be glad to get this load off the truck, because {{cargo.said}}.
     W: Understood. I'll talk to the operations manager and see how she wants to handle it. She's in a meeting, so it might take twenty minutes or so. Meanwhile, please {{instruction.said}}.
     M: Will do. Call me on my mobile when you know more, as the radio keeps cutting out.
   questions:
@@ -359,11 +359,11 @@ templates:
     deal:
       columns: [said, option]
       rows:
-      - commit to us for the next three years | Signs a longer contract
-      - take twice as much each time | Places larger orders
-      - settle each invoice within a week | Pays more quickly
-      - send your own trucks to get the goods | Collects the orders
-      - introduce us to another buyer | Makes a referral
+      - commit to us for the next three years | Sign a longer contract
+      - take twice as much each time | Place larger orders
+      - settle each invoice within a week | Pay more quickly
+      - send your own trucks to get the goods | Collect the orders
+      - introduce us to another buyer | Make a referral
   script: |
     W: Mr. Osei, I've just received your new price list, and I was surprised to see that {{material.said}} are up by twelve percent.
     M: I know it's a big jump, and we put it off for as long as we could. The fact is, {{cause.said}}.
@@ -379,7 +379,7 @@ templates:
     correct: '{{cause.option}}'
     distractorsFrom: cause.option
     explanation: Il se justifie par **« {{cause.said}} »**, soit « {{cause.option}} ». Il ne cite pas « {{distractors[0]}} ».
-  - stem: The man will keep the old price if the woman's company does what?
+  - stem: What must the woman's company do to keep the old price?
     correct: '{{deal.option}}'
     distractorsFrom: deal.option
     explanation: « Provided that » pose la condition **« {{deal.said}} »**, soit « {{deal.option}} » et non « {{distractors[0]}} ».
@@ -405,11 +405,11 @@ templates:
     meaning:
       columns: [said, option]
       rows:
-      - Can I tell the painters to start tomorrow? | It is too early to paint.
-      - Can I bring the mayor for a tour tomorrow? | A visit should be postponed.
-      - Can I have the desks and chairs brought in tomorrow? | Furniture cannot be delivered yet.
-      - Can I send someone to take publicity pictures tomorrow? | The site is not ready for photographs.
-      - Can I have the carpets put down tomorrow? | Flooring cannot be installed yet.
+      - Can I tell the painters to start tomorrow? | To advise against decorating the walls
+      - Can I bring the mayor for a tour tomorrow? | To advise against an official visit
+      - Can I have the desks and chairs brought in tomorrow? | To advise against a furniture delivery
+      - Can I send someone to take publicity pictures tomorrow? | To advise against a photo session
+      - Can I have the carpets put down tomorrow? | To advise against installing flooring
   script: |
     W: Good morning, Frank. I've come to see how the work is going. As you know, {{building.said}} in September.
     M: We'll be ready by then, but it's going to be close. We lost quite a bit of time when {{setback.said}}.
@@ -426,7 +426,7 @@ templates:
     correct: '{{setback.option}}'
     distractorsFrom: setback.option
     explanation: Du temps a été perdu quand **« {{setback.said}} »**, soit « {{setback.option}} ». Il n’évoque pas « {{distractors[0]}} ».
-  - stem: What does the man mean when he says, "we haven't finished the roof"?
+  - stem: Why does the man say, "we haven't finished the roof"?
     correct: '{{meaning.option}}'
     distractorsFrom: meaning.option
     explanation: C’est un non indirect à **« {{meaning.said}} »** « {{distractors[0]}} » répondrait à une question qu’elle ne pose pas.

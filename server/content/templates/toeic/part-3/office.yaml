@@ -34,7 +34,7 @@ templates:
     M: Again? The same thing happened to me last Thursday. When do you need everything ready?
     W: By eleven, and I still have two other jobs to finish before then. I really didn't need this today.
     M: Well, my morning is fairly quiet. I could {{offer.said}}, if you like.
-    W: Would you? That would be one less thing to worry about.
+    W: Would you? That would be one less thing to worry about. Thanks a lot, Stephen.
   questions:
   - stem: What is the woman trying to print?
     correct: '{{document.option}}'
@@ -80,7 +80,7 @@ templates:
     M: Possibly. What do you need it for?
     W: I'm {{event.said}}. I did book a room, but {{reason.said}}.
     M: I see. Well, my group only needs about ten minutes, so we can manage just about anywhere. Go ahead and take it. Could you just {{request.said}}?
-    W: Of course. Thanks so much. I've asked four other people already, and I was starting to run out of ideas.
+    W: Of course. Thanks so much. I've asked four other people already, and I was starting to run out of ideas. I owe you a favor.
   questions:
   - stem: What will the woman be doing tomorrow?
     correct: '{{event.option}}'
@@ -123,7 +123,7 @@ templates:
       - say hello to the new assistant | Greet a coworker
   script: |
     W: Victor, there you are! I didn't see you at all last week.
-    M: No, {{absence.said}}. Did I miss anything important?
+    M: No, {{absence.said}}. I've only just walked in. Did I miss anything important?
     W: You certainly did. At Friday's staff meeting, they announced that {{news.said}}.
     M: Really? I had no idea. It seems things only happen around here when I'm away. How did people react?
     W: There were a lot of questions. I wrote down the answers, if you'd like to go through them together.
@@ -219,7 +219,7 @@ templates:
     W: I am, but it may take a little longer than usual. We've just switched suppliers because {{change.said}}.
     M: I didn't know that. Does that mean there's a different procedure now?
     W: It's mostly the same. You fill out the request form on the staff website. Just make sure it includes {{need.said}}, or I won't be able to process it.
-    M: All right. You'll have it before lunch.
+    M: All right. That sounds simple enough to me. You'll have it before lunch.
   questions:
   - stem: What does the man need?
     correct: '{{item.option}}'
@@ -263,7 +263,7 @@ templates:
   script: |
     W: Daniel, how's the report on {{report.said}} coming along? I was hoping to read it this Friday.
     M: I've been meaning to talk to you about that. I'm afraid I'm behind, because {{delay.said}}.
-    W: I wish you'd told me sooner. How much is left to do?
+    W: I wish you'd told me sooner. I could have planned around it. How much is left to do?
     M: About a third of it. I could rush, but I don't think either of us would be happy with the result.
     W: No, it has to be accurate. Here's what I'll do. I'll {{response.said}}. Just keep me informed from now on.
   questions:
@@ -311,7 +311,7 @@ templates:
     W: Yes, and I really hope it happens. I did that at my last job, and the best part was {{benefit.said}}.
     M: I can see the appeal, but I doubt it would suit me. The trouble is that {{concern.said}}.
     W: Well, as far as I know, nobody would be forced to do it. Anyway, we'll know more soon. Next Monday, {{event.said}}.
-    M: That's sooner than I expected. They must be serious about it.
+    M: That's sooner than I expected. They must be really serious about it this time.
   questions:
   - stem: What did the woman like about working from home?
     correct: '{{benefit.option}}'
@@ -366,7 +366,7 @@ templates:
     W: Yes, several tenants moved during the renovation. Which company is it?
     M: {{firm.said}}.
     W: You'll find them on the new directory, right behind me. Before you go up, though, I'll have to ask you to {{rule.said}}.
-    M: No problem. I'm a few minutes early anyway, so there's no hurry.
+    M: No problem. I'm a few minutes early anyway, so there's no hurry. Thanks for your help.
   questions:
   - stem: Why has the man come to the building?
     correct: '{{purpose.option}}'
@@ -411,7 +411,7 @@ templates:
     W: Can you believe Mrs. Okafor is retiring? She's spent thirty years {{department.said}}.
     M: The place won't be the same without her. Have you decided on a present yet?
     W: I was thinking of {{gift.said}}. Everyone I've asked seems to like the idea.
-    M: She'll love that. When are we celebrating?
+    M: That's a wonderful choice, and I'm sure she'll love it. When are we celebrating?
     W: On the twentieth, and everything has to be done that week. {{meaning.said}}
     M: Oh, I'm in Singapore that whole week.
     W: That's a shame. Never mind, I'll ask Julian. Just remember to sign her card before you go.
@@ -462,7 +462,7 @@ templates:
     W: We'd love to feature you in next month's issue. Could I ask you a few questions now?
     M: I'd be glad to take part, but {{busy.said}}. Could we do it another day?
     W: Certainly. The issue doesn't go out for another three weeks. In the meantime, could you send me {{send.said}}?
-    M: Sure. I'll take care of that this evening.
+    M: Sure. I'll take care of that this evening. I'm looking forward to it.
   questions:
   - stem: Why does the woman congratulate the man?
     correct: '{{feat.option}}'

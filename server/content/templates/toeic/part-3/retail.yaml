@@ -31,7 +31,7 @@ templates:
   script: |
     M: Hello. I'd like to return this jacket, please. Unfortunately, {{reason.said}}.
     W: Let me take a look. Hmm. I'm afraid I can't give you your money back, since {{obstacle.said}}.
-    M: Oh, I didn't realize that would matter. Is there nothing you can do?
+    M: Oh, I didn't realize that would matter. I shop here all the time. Is there nothing you can do?
     W: I can give you store credit for the full amount. It's good for a year, and you can spend it in any department.
     M: I suppose that works. I've been meaning to get {{browse.said}} anyway.
     W: Then you'll want the second floor. The escalator is just behind you.
@@ -136,7 +136,7 @@ templates:
     M: I know. It's been like that ever since {{cause.said}}. Some afternoons I hardly see a single customer.
     W: Well, we can't just wait for things to improve. Maybe we should {{idea.said}}.
     M: That could work. My cousin did the same at her shop, and she noticed a difference within weeks. The owner would have to agree, though.
-    W: He's coming in on Thursday. I'll bring it up with him then.
+    W: He's coming in on Thursday. I'll bring it up with him then and see what he says.
   questions:
   - stem: Where do the speakers most likely work?
     correct: '{{store.option}}'
@@ -182,7 +182,7 @@ templates:
     W: Primrose Lane Flowers. How can I help you?
     M: Hi. {{occasion.said}}, and we need some table arrangements. I can spend about three hundred dollars, and I was thinking of white lilies.
     W: They're lovely, but I should tell you that {{issue.said}}. Have you considered orchids? We have some beautiful ones at the moment.
-    M: I hadn't, no. Before I decide, I'd like to {{next.said}}.
+    M: I hadn't, no, but they do sound elegant. Before I decide, I'd like to {{next.said}}.
     W: Of course. Just let me know by Wednesday at noon, so that we have enough time to get everything ready.
   questions:
   - stem: What event is the man preparing for?
@@ -227,7 +227,7 @@ templates:
   script: |
     M: Thank you for calling Hearthside Home. My name is Colin. What can I do for you?
     W: Hello. I recently ordered four {{product.said}} from you, and {{problem.said}}. I've been a customer for years, and this has never happened before.
-    M: I'm very sorry to hear that. We've just moved to a new warehouse, and there have been a few mistakes. I can put it right today. First, could you give me {{need.said}}?
+    M: I'm very sorry to hear that. We've just changed over to a new computer system, and there have been quite a few mistakes. I can put it right today. First, could you give me {{need.said}}?
     W: Yes, I have it written down somewhere. Hold on a second while I get my glasses.
   questions:
   - stem: What type of product did the woman order?
@@ -274,7 +274,7 @@ templates:
     W: No, but I spent two years {{past.said}}, so I'm used to dealing with the public.
     M: That'll certainly help. This is Ben, who'll be training you this week. Ben, what's the plan for this morning?
     M2: We'll start by {{task.said}}. That should take us until the break.
-    W: Sounds good. Is there anything I should know before we begin?
+    W: Sounds good. I'm ready to get started. Is there anything I should know before we begin?
     M2: Just one rule that people tend to forget. Please {{tip.said}}. The store manager is very strict about that.
   questions:
   - stem: Where did the woman most likely work before?
@@ -322,7 +322,7 @@ templates:
     M: It's one of our most popular pieces, and it's made right here in the region. Shall I write up an order?
     W: I'm tempted, but I'm afraid {{worry.said}}.
     M: A lot of customers say that, and it's rarely a problem in the end. And if you order today, we'll {{policy.said}}.
-    W: Hmm. Let me walk around and think it over.
+    W: Hmm, that does make a difference. Let me walk around and think it over.
   questions:
   - stem: How did the woman learn about the store?
     correct: '{{source.option}}'
@@ -364,7 +364,7 @@ templates:
       - we're shut for the long weekend | The shop will close for a holiday.
       - we're having the workshop floor redone | A work area is being renovated.
   script: |
-    W: Hi. Could you take a look at my bicycle? For the past few days, {{fault.said}}.
+    W: Hi. Could you take a look at my bicycle? The trouble is that {{fault.said}}.
     M: Let's see. Ah, yes. That's a fairly simple repair, about thirty dollars. But it won't be ready until Tuesday, because {{wait.said}}.
     W: Tuesday? That's a problem. I use it every day to {{use.said}}.
     M: In that case, why don't you borrow one of ours? We keep a few for exactly this situation, and there's no charge.
@@ -414,7 +414,7 @@ templates:
     W: I know the one you mean. I'm afraid we sold the last new copy this morning. It's been very popular since she was interviewed on television.
     M: Oh, no. I was counting on finding it here. You see, {{reason.said}}.
     W: Well, you could always {{solution.said}}. That's what I'd do.
-    M: I hadn't thought of that. Thanks, you've been really helpful.
+    M: I hadn't thought of that. I was about to give up and go home. Thanks, you've been really helpful.
   questions:
   - stem: What is the subject of the book?
     correct: '{{subject.option}}'
@@ -458,7 +458,7 @@ templates:
       - they're taking pictures for our catalog | A photo session
   script: |
     W: What a day! I don't think I've sat down once since we opened.
-    M: Me neither. I suppose it's no surprise, given that {{busy.said}}. We must have served five hundred people.
+    M: Me neither. I suppose it's no surprise, given that {{busy.said}}. We must have served five hundred people, and the line reached the door all afternoon.
     W: At least. Anyway, we're nearly done. {{meaning.said}}
     M: Oh, my train leaves in fifteen minutes.
     W: I see. Well, you'd better get going soon, then. And remember that we're starting at eight tomorrow, because {{tomorrow.said}}.

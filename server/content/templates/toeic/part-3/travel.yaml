@@ -33,7 +33,7 @@ templates:
     W: I'm sorry, sir. Unfortunately, {{cause.said}}. We're moving passengers to later flights.
     M: But I absolutely have to be there by tomorrow morning, because {{plan.said}}.
     W: Let me see. There's still room on the one leaving at nine tonight. And to make up for the trouble, I can give you {{offer.said}}.
-    M: Well, that's better than nothing. As long as I arrive tonight, I'll manage. Please put me on that one.
+    M: Well, that's better than nothing. As long as I arrive tonight, I'll manage. Please put me on that one, and make sure my suitcase is transferred too.
   questions:
   - stem: What caused the cancellation?
     correct: '{{cause.option}}'
@@ -124,7 +124,7 @@ templates:
   script: |
     W: Welcome to Corrigan Car Rental. Do you have a reservation with us today?
     M: No, this trip came up at the last minute. I need {{need.said}}, for three days.
-    W: You're in luck. We have exactly one vehicle like that left. And I'd strongly recommend {{extra.said}}.
+    W: Let me check the lot. You're in luck. We have exactly one vehicle like that left. And I'd strongly recommend {{extra.said}}.
     M: All right, I'll do that. One more thing. Do I have to bring the car back here? I'll be finishing my trip in Fairview.
     W: No, you can leave it at our Fairview office. It's {{return.said}}, and it's open until midnight.
   questions:
@@ -178,7 +178,7 @@ templates:
   script: |
     W: Hello. I've just missed my train because {{late.said}}. Can I use this ticket on the next one, or do I need to buy another?
     M: Let me see. You have a flexible fare, so it's valid all day. Where are you headed?
-    W: To {{city.said}}. I'd like to get there as soon as I can.
+    W: To {{city.said}}. I'd like to get there as soon as I can, because someone's meeting me.
     M: There's one leaving shortly. The platform is shown on the board above you. I should warn you, though, that {{warning.said}}.
     W: I can live with that. I'm just relieved that I don't have to pay twice.
   questions:
@@ -222,7 +222,7 @@ templates:
       - run off a copy of your passport | Photocopy a document
       - type your details into our tracking system | Enter some data
   script: |
-    M: Excuse me. I came in from Madrid an hour ago, with one stop on the way, and my suitcase still hasn't appeared.
+    M: Excuse me. I came in from Madrid an hour ago, with one stop on the way, and my suitcase still hasn't appeared. Everyone else has already left.
     W: I'm sorry about that. Is there anything that would help us recognize it?
     M: Yes, {{feature.said}}. You really can't miss it. I'm quite worried, because it contains {{content.said}}.
     W: I understand. Most bags turn up within a few hours, and we deliver them free of charge. If you'll wait here a moment, I'll {{next.said}}.
@@ -269,7 +269,7 @@ templates:
       - you both live in the county | They are local residents.
   script: |
     W: Hi. My friend and I would like to sign up for next Saturday's tour. Here are our forms. What exactly does it involve?
-    M: You'll spend about three hours {{tour.said}}. It's our most popular outing.
+    M: You'll spend about three hours {{tour.said}}. It's our most popular outing, and we keep the groups small.
     M2: That sounds perfect. Is there anything we should bring with us?
     M: Just {{bring.said}}. We take care of everything else.
     W: Great. And it's forty dollars each, isn't it?
@@ -317,7 +317,7 @@ templates:
       - take a plug that fits the outlets there | Pack a power adapter
   script: |
     W: Hi, Marcus. I need you to arrange a trip for me. I'm going to Seoul on the ninth {{purpose.said}}.
-    M: No problem. That's a busy time of year, so I'd better book today. Do you have any preferences for the flight?
+    M: No problem. That's a very busy time of year over there, so I'd better book today. Do you have any preferences for the flight?
     W: Only one. If possible, {{preference.said}}.
     M: That shouldn't be difficult. I'll send you two or three options this afternoon. And since it's your first trip abroad for us, don't forget to {{reminder.said}}.
     W: Good thing you mentioned it. I'll make a note of that right now.
@@ -364,7 +364,7 @@ templates:
   script: |
     W: Excuse me, driver, do you think we'll make it in time? {{destination.said}}.
     M: We should, but I can't take Harbor Street. It's closed because {{closure.said}}. I'm going to go around by the river instead.
-    W: Isn't that quite a bit longer?
+    W: Isn't that quite a bit longer? I really can't afford to be late.
     M: Only by a mile or so, and there are hardly any traffic lights. I've been that way twice already today. I'd say we'll be there in twenty minutes.
     W: All right, you know the city better than I do. Oh, and one other thing. {{question.said}}?
   questions:
@@ -410,7 +410,7 @@ templates:
   script: |
     W: Front desk, this is Irene speaking. How may I help you?
     M: Hello, this is Mr. Haddad in room two-eighteen. I've just checked in, and {{problem.said}}.
-    W: I'm terribly sorry, sir. I can have someone look into it within the hour.
+    W: I'm terribly sorry, sir. That should never have happened. I can have someone look into it within the hour.
     M: I'm afraid I can't wait that long. I need to get to sleep, because tomorrow {{morning.said}}.
     W: In that case, let me move you to the sixth floor. A porter will be right up with the key, and he'll also bring {{send.said}}, with our apologies.
   questions:
@@ -440,11 +440,11 @@ templates:
     meaning:
       columns: [said, option]
       rows:
-      - I'm worried she won't find our building | The visitor knows the way.
-      - I'm worried she won't recognize any of us | The visitor has met the staff.
-      - I'm worried our cold winter will surprise her | The visitor knows the climate.
-      - I'm worried she won't know the dress code | The visitor knows what to wear.
-      - I'm worried our security checks will confuse her | The visitor knows the entry procedure.
+      - I'm worried she won't find our building | To dismiss a concern about directions
+      - I'm worried she won't recognize any of us | To dismiss a concern about unfamiliar faces
+      - I'm worried our cold winter will surprise her | To dismiss a concern about the weather
+      - I'm worried she won't know the dress code | To dismiss a concern about clothing rules
+      - I'm worried our security checks will confuse her | To dismiss a concern about entry procedures
     task:
       columns: [said, option]
       rows:
@@ -455,7 +455,7 @@ templates:
       - pick out a little welcome present | Choose a gift
   script: |
     M: Ms. Varga lands at two tomorrow. She's the one {{visitor.said}}.
-    W: Right. She said she'd rent a car at the airport and come straight over. Is something bothering you?
+    W: Right. She said she'd rent a car at the airport and come straight over. You look a little anxious. Is something bothering you?
     M: Well, I want everything to go smoothly, and {{meaning.said}}.
     W: She was here last January, you know.
     M: Was she? That was before I joined the company. In that case, is there anything left to do before she arrives?
@@ -465,7 +465,7 @@ templates:
     correct: '{{visitor.option}}'
     distractorsFrom: visitor.option
     explanation: Son rôle, **« {{visitor.said}} »**, est celui de « {{visitor.option}} » et non de « {{distractors[0]}} ».
-  - stem: What does the woman imply when she says, "She was here last January"?
+  - stem: Why does the woman say, "She was here last January"?
     correct: '{{meaning.option}}'
     distractorsFrom: meaning.option
     explanation: Elle rassure son collègue, qui vient de dire **« {{meaning.said}} »**. « {{distractors[0]}} » répondrait à une autre inquiétude.
