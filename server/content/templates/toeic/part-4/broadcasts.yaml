@@ -341,7 +341,7 @@ templates:
           - you have only until noon to take part | It ends at midday.
           - anyone who has won with us before must sit this one out | Past winners are excluded.
     script: |
-      W: Good morning! You're listening to the Breakfast Club on Coast Radio, and we're in the mood to celebrate, because {{occasion.said}}. We want to share the fun with you, so we're giving away a fantastic prize: a weekend for two in New Orleans, with flights and hotel included. How do you get your hands on it? It's simple. All you need to do is {{entry.said}}. Just keep in mind that {{rule.said}}. I'll reveal the name of the lucky winner on tomorrow's show, right after the eight o'clock news. Good luck, everybody!
+      W: Good morning! You're listening to the Sunrise Hour on Bayline Radio, and we're in the mood to celebrate, because {{occasion.said}}. We want to share the fun with you, so we're giving away a fantastic prize: a weekend for two in New Orleans, with flights and hotel included. How do you get your hands on it? It's simple. All you need to do is {{entry.said}}. Just keep in mind that {{rule.said}}. I'll reveal the name of the lucky winner on tomorrow's show, right after the eight o'clock news. Good luck, everybody!
     questions:
       - stem: What is the radio station celebrating?
         correct: '{{occasion.option}}'

@@ -28,7 +28,7 @@ templates:
           - we can lend you a similar one in the meantime | A temporary replacement
           - you can spread the bill over three months | A payment plan
           - we'll take a quarter off the price of your next visit | A future discount
-          - we'll wash and polish it for nothing | A complimentary cleaning
+          - we'll remove every trace of dust and dirt for nothing | A complimentary cleaning
     script: |
       M: Hello, Ms. Okafor. This is Dennis from Harlow's, calling about {{item.said}}. We had a careful look at it yesterday afternoon, and the good news is that it can definitely be fixed. Unfortunately, {{problem.said}}. I know that isn't what you were hoping to hear, and I'm sorry. Since you've been a customer for so long, {{offer.said}}. We won't start anything until we have your approval, so please call me back when you get this message. I'll be at the front desk until six this evening. Thanks.
     questions:

@@ -306,7 +306,7 @@ templates:
       | Delmar X | 4 years |
       | Evora Max | 5 years |
     script: |
-      M2: Now, a quick update on office equipment. I know that you're all fed up with the printer on the third floor, since {{trouble.said}}. Well, I'm happy to say that we've been given the money to replace it. The handout in front of you shows the five models that I considered. I tried each of them at the dealer's showroom, and after weighing price against performance, I've ordered the one that's guaranteed for {{model.said}}. It should be installed by the middle of next week. As for the old machine, {{disposal.said}}.
+      M2: Now, a quick update on office equipment. I know that you're all fed up with the printer on the third floor, since {{trouble.said}}. Well, I'm happy to say that we've been given the money to replace it. The handout in front of you shows the five models that I considered. I tried each of them at the dealer's showroom, and after weighing price against performance, I've ordered the one that's guaranteed for {{model.said}}. It should be installed and ready to use by the middle of next week. As for the old machine, {{disposal.said}}.
     questions:
       - stem: What is wrong with the current printer?
         correct: '{{trouble.option}}'

@@ -379,7 +379,7 @@ templates:
         columns: [said, option]
         rows:
           - the faculty and students of Wexford College | A university
-          - the people who fly you there, Skylark Airways | An airline
+          - the pilots and cabin crews of Skylark Aviation | An airline
           - your daily source of news, the Morning Courier | A newspaper
           - the mayor and the members of the council | The city government
           - the doctors and nurses of Lakeview Medical Center | A hospital

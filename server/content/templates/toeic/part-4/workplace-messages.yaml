@@ -168,7 +168,7 @@ templates:
       | Maple Room | 90 |
       | Willow Room | 200 |
     script: |
-      M2: Hello, Ms. Abara. This is Neil Foster, one of the organizers of next month's Northgate Conference. We're delighted that you've agreed to lead a session. As usual, the audience will be made up mostly of {{field.said}}. Now that registration has closed, we've been matching each session to a space of the right size, and I wanted to let you know that yours will be in the room that seats {{room.said}} people. You'll have access to it half an hour beforehand. Lastly, I'm still waiting for {{request.said}}. Could you get that to me by Friday? Many thanks.
+      M2: Hello, Ms. Abara. This is Neil Foster, one of the organizers of next month's Northgate Conference. We're delighted that you've agreed to lead a session. As usual, the audience will be made up mostly of {{field.said}}. Now that registration has closed, we've been matching each session to a space of the right size, and I wanted to let you know that yours will be in the room that seats {{room.said}} people. You'll have access to it half an hour beforehand so you can set up. Lastly, I'm still waiting for {{request.said}}. Could you get that to me by Friday? Many thanks.
     questions:
       - stem: What industry is the conference for?
         correct: '{{field.option}}'
@@ -427,7 +427,7 @@ templates:
           - The landlord thinks we have a staff of ten, which isn't right | To correct some information
           - It's amazing how much we've achieved this year | To express pride in a team
     script: |
-      W: Hi, Daniel, it's Ruth. I've just been going through last week's figures for the shop, and I could hardly believe them. We sold almost twice as many {{shop.said}} as we usually do at this time of year. I'm fairly sure it's all thanks to {{cause.said}}. I've already called our suppliers and increased next week's order, so expect a large delivery on Monday. Now, one other thing. {{meaning.said}}. There are only three of us. Anyway, I'll be in at around two, and we can talk more then.
+      W: Hi, Daniel, it's Ruth. I've just been going through last week's figures for the shop, and I could hardly believe them. We sold almost twice as many {{shop.said}} as we usually do at this time of year. I'm fairly sure it's all thanks to {{cause.said}}. I've already called our suppliers and increased next week's order, so expect a large delivery on Monday. Now, one other thing. {{meaning.said}}. There are only three of us. Anyway, I'll be coming in at around two o'clock this afternoon, and we can talk more then.
     questions:
       - stem: What kind of business does the speaker run?
         correct: '{{shop.option}}'
