@@ -3,24 +3,32 @@ package content
 import (
 	"context"
 	"fmt"
+	"io"
 	"maps"
 	"slices"
 	"sync"
 
 	"golang.org/x/sync/errgroup"
-	"gorm.io/gorm"
 
 	"jalon.app/server/internal/content/speech"
+	"jalon.app/server/internal/database"
+	"jalon.app/server/internal/media"
+)
+
+const (
+	progressInterval = 50
+	// maxClipsPerMixer bounds the memory of a mixer's sentence cache.
+	maxClipsPerMixer = 20
 )
 
 // AudioRenderer synthesizes the clips that listening items lack.
 type AudioRenderer struct {
-	DB          *gorm.DB
-	Files       FileStore
+	DB          *database.DB
+	Media       *media.Service
 	Engine      speech.Engine
 	WorkerCount int
-	// ReportProgress is called after each clip, by one worker at a time.
-	ReportProgress func(renderedCount, totalCount int)
+	// Progress receives a line every progressInterval clips.
+	Progress io.Writer
 }
 
 type missingClip struct {
@@ -40,7 +48,7 @@ const missingClipsSQL = `
 // RenderMissingClips returns the number of clips rendered. Each is committed alone, so an interrupted run resumes.
 func (renderer AudioRenderer) RenderMissingClips(ctx context.Context) (int, error) {
 	var clips []missingClip
-	if err := renderer.DB.WithContext(ctx).Raw(missingClipsSQL).Scan(&clips).Error; err != nil {
+	if err := renderer.DB.With(ctx).Raw(missingClipsSQL).Scan(&clips).Error; err != nil {
 		return 0, fmt.Errorf("list missing clips: %w", err)
 	}
 	batches := map[string][]missingClip{}
@@ -54,7 +62,9 @@ func (renderer AudioRenderer) RenderMissingClips(ctx context.Context) (int, erro
 		progressMutex.Lock()
 		defer progressMutex.Unlock()
 		renderedCount++
-		renderer.ReportProgress(renderedCount, len(clips))
+		if renderedCount%progressInterval == 0 || renderedCount == len(clips) {
+			_, _ = fmt.Fprintf(renderer.Progress, "Rendered %d of %d clips.\n", renderedCount, len(clips))
+		}
 	}
 	workers, ctx := errgroup.WithContext(ctx)
 	workers.SetLimit(max(renderer.WorkerCount, 1))
@@ -67,9 +77,6 @@ func (renderer AudioRenderer) RenderMissingClips(ctx context.Context) (int, erro
 	return renderedCount, err
 }
 
-// maxClipsPerMixer bounds the memory of a mixer's sentence cache.
-const maxClipsPerMixer = 20
-
 func (renderer AudioRenderer) renderBatch(ctx context.Context, batch []missingClip, countClip func()) error {
 	mixer := speech.NewMixer(renderer.Engine)
 	for _, clip := range batch {
@@ -77,7 +84,7 @@ func (renderer AudioRenderer) renderBatch(ctx context.Context, batch []missingCl
 		if err != nil {
 			return fmt.Errorf("render clip %s of %s: %w", clip.ClipKey, clip.BatchName, err)
 		}
-		if err := (Importer{DB: renderer.DB}).SaveClip(ctx, renderer.Files, clip.ClipKey, mp3); err != nil {
+		if err := (Importer{DB: renderer.DB}).SaveClip(ctx, renderer.Media, clip.ClipKey, mp3); err != nil {
 			return err
 		}
 		countClip()

@@ -9,13 +9,15 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"jalon.app/server/internal/api"
 	"jalon.app/server/internal/content/speech"
+	"jalon.app/server/internal/media"
 )
 
-// FileStore keeps the images and clips that belong to no user.
-type FileStore interface {
-	// SavePublicFile stores data under id, idempotently, and returns its URL.
-	SavePublicFile(ctx context.Context, id uuid.UUID, contentType string, data []byte) (string, error)
+// SaveBuiltInFile stores a public file that belongs to no user under id, idempotently, and returns its URL.
+func SaveBuiltInFile(ctx context.Context, files *media.Service, id uuid.UUID, contentType string, data []byte) (string, error) {
+	saved, err := files.Save(ctx, media.File{ID: id, Visibility: api.MediaVisibilityPublic, ContentType: contentType, Content: data})
+	return media.GetURL(saved.ID), err
 }
 
 const attachClipSQL = `
@@ -34,8 +36,8 @@ const attachClipSQL = `
 	SELECT id FROM grouped_questions UNION ALL SELECT id FROM single_questions`
 
 // SaveClip stores a synthesized MP3 file, gives it to the items that lack it, and publishes those that awaited it.
-func (importer Importer) SaveClip(ctx context.Context, files FileStore, key string, mp3 []byte) error {
-	url, err := files.SavePublicFile(ctx, DeriveID("clip", key), "audio/mpeg", mp3)
+func (importer Importer) SaveClip(ctx context.Context, files *media.Service, key string, mp3 []byte) error {
+	url, err := SaveBuiltInFile(ctx, files, DeriveID("clip", key), "audio/mpeg", mp3)
 	if err != nil {
 		return fmt.Errorf("store clip %s: %w", key, err)
 	}

@@ -1,6 +1,7 @@
 package content
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -9,6 +10,8 @@ import (
 	"github.com/google/uuid"
 	"github.com/lib/pq"
 	"gorm.io/gorm"
+
+	"jalon.app/server/internal/database"
 )
 
 // chunkSize bounds the rows that one statement writes and that the importer holds in memory.
@@ -18,8 +21,7 @@ var errDryRun = errors.New("dry run")
 
 // Importer validates and stores content. Built-in files, the editor's forms and spreadsheets all go through it.
 type Importer struct {
-	// DB may be a transaction, which the import then joins.
-	DB *gorm.DB
+	DB *database.DB
 }
 
 // Counts says what an import did to one kind of item.
@@ -35,40 +37,46 @@ type Result struct {
 // Import upserts batch by ExternalID, all or nothing. Invalid input gives ValidationErrors.
 // An unchanged row is not written; a question whose visible content changed gets a new revision.
 func (importer Importer) Import(ctx context.Context, batch Batch) (Result, error) {
-	return importer.runImport(ctx, batch, nil)
+	var result Result
+	err := importer.runLocked(ctx, func(tx *gorm.DB) (err error) {
+		result, err = importBatch(tx, batch)
+		return err
+	})
+	return result, err
 }
 
 // DryRun returns what Import would return, and stores nothing.
 func (importer Importer) DryRun(ctx context.Context, batch Batch) (Result, error) {
-	return importer.runImport(ctx, batch, errDryRun)
+	var result Result
+	err := importer.runLocked(ctx, func(tx *gorm.DB) (err error) {
+		result, err = importBatch(tx, batch)
+		return cmp.Or(err, errDryRun)
+	})
+	if errors.Is(err, errDryRun) {
+		return result, nil
+	}
+	return Result{}, err
 }
 
-func (importer Importer) runImport(ctx context.Context, batch Batch, rollbackCause error) (Result, error) {
+func importBatch(tx *gorm.DB, batch Batch) (Result, error) {
 	if errs := batch.Validate(); errs != nil {
 		return Result{}, errs
 	}
-	var result Result
-	err := importer.runLocked(ctx, func(tx *gorm.DB) error {
-		if errs, err := checkAgainstStored(tx, batch); err != nil {
-			return err
-		} else if errs != nil {
-			return errs
-		}
-		writer := batchWriter{tx: tx, result: &result}
-		for _, write := range []func(Batch) error{
-			writer.writeSubjects, writer.writeDecks, writer.writeCards, writer.writeNotes,
-			writer.writeGroups, writer.writeSingleQuestions,
-		} {
-			if err := write(batch); err != nil {
-				return err
-			}
-		}
-		return rollbackCause
-	})
-	if err != nil && !errors.Is(err, errDryRun) {
+	if errs, err := checkAgainstStored(tx, batch); err != nil {
 		return Result{}, err
+	} else if errs != nil {
+		return Result{}, errs
 	}
-	return result, nil
+	writer := batchWriter{tx: tx, result: &Result{}}
+	for _, write := range []func(Batch) error{
+		writer.writeSubjects, writer.writeDecks, writer.writeCards, writer.writeNotes,
+		writer.writeGroups, writer.writeSingleQuestions,
+	} {
+		if err := write(batch); err != nil {
+			return Result{}, err
+		}
+	}
+	return *writer.result, nil
 }
 
 // SetStatus publishes or unpublishes questions, each with its whole group. Publishing validates as Import does.
@@ -94,19 +102,20 @@ func (importer Importer) SetStatus(ctx context.Context, questionIDs []uuid.UUID,
 			group.Publication = Publication{Status: status}
 			batch.Groups = append(batch.Groups, group.ToInput())
 		}
-		result, err = Importer{DB: tx}.Import(ctx, batch)
+		result, err = importBatch(tx, batch)
 		return err
 	})
 	return result, err
 }
 
 // runLocked runs write in a transaction that excludes every other writer of content.
+// Inside the transaction of ctx, it is a savepoint.
 func (importer Importer) runLocked(ctx context.Context, write func(tx *gorm.DB) error) error {
-	return importer.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return importer.DB.With(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtext('content'))").Error; err != nil {
 			return fmt.Errorf("lock content: %w", err)
 		}
-		return write(tx.Session(&gorm.Session{SkipDefaultTransaction: true}))
+		return write(tx)
 	})
 }
 

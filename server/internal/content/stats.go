@@ -5,7 +5,7 @@ import (
 	"fmt"
 	"math"
 
-	"gorm.io/gorm"
+	"jalon.app/server/internal/database"
 )
 
 // QuestionCounts counts published questions, and apart from them those that await their audio.
@@ -53,8 +53,8 @@ const (
 )
 
 // ComputeStats counts the stored content.
-func ComputeStats(ctx context.Context, db *gorm.DB) (Stats, error) {
-	db = db.WithContext(ctx)
+func ComputeStats(ctx context.Context, pool *database.DB) (Stats, error) {
+	db := pool.With(ctx)
 	var stats Stats
 	if err := db.Raw("SELECT " + questionCountColumns + "," + totalColumns + " FROM questions").Scan(&stats).Error; err != nil {
 		return Stats{}, fmt.Errorf("count content: %w", err)

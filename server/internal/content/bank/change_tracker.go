@@ -13,6 +13,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"jalon.app/server/internal/content"
+	"jalon.app/server/internal/database"
 )
 
 type builtInItem struct {
@@ -59,7 +60,7 @@ func (t *changeTracker) selectChanged(batch content.Batch) content.Batch {
 func filterChanged[T any](t *changeTracker, kind content.ItemKind, inputs []T, getExternalID func(T) string) []T {
 	var changed []T
 	for _, input := range inputs {
-		encoded, _ := json.Marshal(input) //nolint:errchkjson // Inputs hold only texts, integers and UUIDs.
+		encoded, _ := json.Marshal(input) // Texts, integers and UUIDs always encode.
 		sum := sha256.Sum256(encoded)
 		key, digest := itemKey{kind, getExternalID(input)}, hex.EncodeToString(sum[:12])
 		if t.unvisitedDigests[key] != digest {
@@ -72,7 +73,7 @@ func filterChanged[T any](t *changeTracker, kind content.ItemKind, inputs []T, g
 }
 
 // retireRemoved unpublishes the questions and groups that selectChanged did not see.
-func (t *changeTracker) retireRemoved(ctx context.Context, tx *gorm.DB) error {
+func (t *changeTracker) retireRemoved(ctx context.Context, db *database.DB) error {
 	var externalIDs pq.StringArray
 	for key := range t.unvisitedDigests {
 		if key.kind == content.KindGroup || key.kind == content.KindQuestion {
@@ -82,13 +83,14 @@ func (t *changeTracker) retireRemoved(ctx context.Context, tx *gorm.DB) error {
 	if len(externalIDs) == 0 {
 		return nil
 	}
+	tx := db.With(ctx)
 	var questionIDs []uuid.UUID
 	err := tx.Raw(`SELECT q.id FROM questions q LEFT JOIN question_groups g ON g.id = q.group_id
 		WHERE COALESCE(g.external_id, q.external_id) = ANY(?)`, externalIDs).Scan(&questionIDs).Error
 	if err != nil {
 		return fmt.Errorf("find removed questions: %w", err)
 	}
-	if _, err := (content.Importer{DB: tx}).SetStatus(ctx, questionIDs, content.StatusDraft); err != nil {
+	if _, err := (content.Importer{DB: db}).SetStatus(ctx, questionIDs, content.StatusDraft); err != nil {
 		return fmt.Errorf("unpublish removed questions: %w", err)
 	}
 	return tx.Where("kind IN ('group', 'question') AND external_id = ANY(?)", externalIDs).Delete(&builtInItem{}).Error

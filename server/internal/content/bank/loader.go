@@ -7,9 +7,9 @@ import (
 	"fmt"
 	"io/fs"
 
-	"gorm.io/gorm"
-
 	"jalon.app/server/internal/content"
+	"jalon.app/server/internal/database"
+	"jalon.app/server/internal/media"
 )
 
 // kindDirectory is the kind of the built_in_items row that holds the digest of the whole directory.
@@ -17,8 +17,8 @@ const kindDirectory content.ItemKind = "directory"
 
 // Loader imports a content directory into the database.
 type Loader struct {
-	DB    *gorm.DB
-	Files content.FileStore
+	DB    *database.DB
+	Media *media.Service
 }
 
 // LoadIfChanged calls Load unless directory is the one last loaded, and reports whether it did.
@@ -28,7 +28,7 @@ func (loader Loader) LoadIfChanged(ctx context.Context, directory fs.FS) (bool, 
 		return false, err
 	}
 	var matchCount int64
-	if err := loader.DB.WithContext(ctx).Model(&builtInItem{}).Where(&marker).Count(&matchCount).Error; err != nil {
+	if err := loader.DB.With(ctx).Model(&builtInItem{}).Where(&marker).Count(&matchCount).Error; err != nil {
 		return false, fmt.Errorf("find the content digest: %w", err)
 	}
 	if matchCount > 0 {
@@ -57,15 +57,16 @@ func (loader Loader) Load(ctx context.Context, directory fs.FS) (content.Result,
 	}
 
 	var result content.Result
-	err = loader.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err = loader.DB.Transaction(ctx, func(ctx context.Context) error {
+		tx := loader.DB.With(ctx)
 		tracker, err := loadChangeTracker(tx)
 		if err != nil {
 			return err
 		}
-		if result, err = (content.Importer{DB: tx}).Import(ctx, tracker.selectChanged(bank.Batch())); err != nil {
+		if result, err = (content.Importer{DB: loader.DB}).Import(ctx, tracker.selectChanged(bank.Batch())); err != nil {
 			return err
 		}
-		if err := tracker.retireRemoved(ctx, tx); err != nil {
+		if err := tracker.retireRemoved(ctx, loader.DB); err != nil {
 			return err
 		}
 		if err := tracker.saveDigests(tx, marker); err != nil {

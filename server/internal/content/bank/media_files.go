@@ -33,7 +33,8 @@ func (loader Loader) storeImages(ctx context.Context, directory fs.FS, items []I
 			return fmt.Errorf("%s: %s: %w", item.Path, item.ID, err)
 		}
 		// The ID comes from the bytes, so a redrawn image leaves earlier revisions their own.
-		item.Material.ImageURL, err = loader.Files.SavePublicFile(ctx, uuid.NewSHA1(uuid.NameSpaceOID, data), "image/png", data)
+		id := uuid.NewSHA1(uuid.NameSpaceOID, data)
+		item.Material.ImageURL, err = content.SaveBuiltInFile(ctx, loader.Media, id, "image/png", data)
 		if err != nil {
 			return fmt.Errorf("store the image of %s: %w", item.ID, err)
 		}
@@ -53,7 +54,7 @@ func (loader Loader) storeClips(ctx context.Context, directory fs.FS) error {
 			return err
 		}
 		key := strings.TrimSuffix(path.Base(clipPath), clipExtension)
-		if err := (content.Importer{DB: loader.DB}).SaveClip(ctx, loader.Files, key, mp3); err != nil {
+		if err := (content.Importer{DB: loader.DB}).SaveClip(ctx, loader.Media, key, mp3); err != nil {
 			return err
 		}
 	}

@@ -62,7 +62,7 @@ func MeasureDurationMs(mp3 []byte) int {
 
 func runProgram(ctx context.Context, input []byte, program string, args ...string) ([]byte, error) {
 	var stderr bytes.Buffer
-	command := exec.CommandContext(ctx, program, args...) //nolint:gosec // program is a constant, and no shell reads args.
+	command := exec.CommandContext(ctx, program, args...)
 	command.Stdin, command.Stderr = bytes.NewReader(input), &stderr
 	output, err := command.Output()
 	if err != nil {

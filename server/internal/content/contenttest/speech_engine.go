@@ -4,18 +4,8 @@ import (
 	"context"
 	"sync"
 
-	"github.com/google/uuid"
-
 	"jalon.app/server/internal/content/speech"
 )
-
-// FileStore is a content.FileStore that discards the data.
-type FileStore struct{}
-
-// SavePublicFile implements content.FileStore.
-func (FileStore) SavePublicFile(_ context.Context, id uuid.UUID, _ string, _ []byte) (string, error) {
-	return "/media/" + id.String(), nil
-}
 
 // SpeechEngine is a speech.Engine that says every sentence as one second of silence.
 type SpeechEngine struct {
