@@ -8,6 +8,7 @@ import type { components } from '../../src/services/generated/schema';
 import { ApiClient } from './apiClient';
 import { rootDirectory } from './baseConfig';
 import type { Inbox } from './inbox';
+import type { Privileges, ServerControl } from './serverControl';
 import { basePort } from './stack';
 
 type Schemas = components['schemas'];
@@ -37,11 +38,22 @@ export class Accounts {
   constructor(
     private readonly request: APIRequestContext,
     private readonly inbox: Inbox,
+    private readonly server: ServerControl,
   ) {}
 
-  /** Creates a student with a completed profile. */
-  async signUp(profile: Schemas['ProfileUpdate'] = {}): Promise<Account> {
+  /** Creates an account with a completed profile: by default, a free student. */
+  async signUp({
+    role,
+    isPremium,
+    ...profile
+  }: Schemas['ProfileUpdate'] & Privileges = {}): Promise<Account> {
     const account = await this.signInWithCode(createEmail());
+    if (role || isPremium) {
+      await this.server.grantPrivileges(account.user.email, {
+        role,
+        isPremium,
+      });
+    }
     const user = await account.api.patch('/me', {
       ...defaultProfile,
       ...profile,

@@ -6,6 +6,7 @@ import { Accounts } from './accounts';
 import { SharedClock } from './clock';
 import { Device } from './device';
 import { Inbox } from './inbox';
+import { ServerControl } from './serverControl';
 
 export interface DeviceOptions {
   /** The system text size, where 1 is the default. */
@@ -14,6 +15,7 @@ export interface DeviceOptions {
 
 interface Fixtures {
   inbox: Inbox;
+  server: ServerControl;
   accounts: Accounts;
   devices: Device[];
   /** The phone that shows `page`. */
@@ -30,8 +32,10 @@ export const test = base.extend<Fixtures & DeviceOptions>({
 
   inbox: ({ request }, provide) => provide(new Inbox(request)),
 
-  accounts: ({ request, inbox }, provide) =>
-    provide(new Accounts(request, inbox)),
+  server: ({ request }, provide) => provide(new ServerControl(request)),
+
+  accounts: ({ request, inbox, server }, provide) =>
+    provide(new Accounts(request, inbox, server)),
 
   devices: [
     async ({ page, textScale }, provide) => {
@@ -61,10 +65,10 @@ export const test = base.extend<Fixtures & DeviceOptions>({
     );
   },
 
-  clock: async ({ request, devices }, provide) => {
-    const clock = new SharedClock(request, devices);
+  clock: async ({ server, devices }, provide) => {
+    const clock = new SharedClock(server, devices);
     await provide(clock);
-    await clock.setServerOffset(0);
+    await server.setClockOffset(0);
   },
 
   t: ({ locale }, provide) =>
