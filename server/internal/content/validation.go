@@ -109,7 +109,8 @@ func (v *batchValidator) checkGroup(index int, group GroupInput) {
 	if count := len(group.Questions); maximum == 0 {
 		item.addError("part", CodeInvalid, "is %q, which has no groups", group.Part)
 	} else if count < minimum || count > maximum {
-		item.addError("questions", CodeInvalid, "has %d items; part %s takes %d to %d", count, group.Part, minimum, maximum)
+		item.addError("questions", CodeInvalid, "has %d items; part %s takes at least %d and at most %d",
+			count, group.Part, minimum, maximum)
 	}
 	for questionIndex, prompt := range group.Questions {
 		item.fieldPrefix = "questions." + strconv.Itoa(questionIndex) + "."
