@@ -30,6 +30,8 @@ type App struct {
 	Media           *media.Service
 	Notifications   *notification.Service
 	ModerationQueue *moderation.Queue
+	cvServices
+	offerServices
 
 	moderationTargets moderation.Targets
 	homeSections      []home.Section
