@@ -33,9 +33,10 @@ type settings struct {
 
 func main() {
 	isEphemeral := flag.Bool("ephemeral", false, "use a new database and data directory, and remove them on exit")
+	rendersAudio := flag.Bool("render-audio", false, "render the missing listening clips into the dev store, then exit")
 	flag.Parse()
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	err := run(ctx, *isEphemeral)
+	err := run(ctx, *isEphemeral, *rendersAudio)
 	stop()
 	if err != nil && !errors.Is(err, context.Canceled) {
 		fmt.Fprintln(os.Stderr, err)
@@ -43,7 +44,7 @@ func main() {
 	}
 }
 
-func run(ctx context.Context, isEphemeral bool) error {
+func run(ctx context.Context, isEphemeral, rendersAudio bool) error {
 	config, err := env.ParseAs[settings]()
 	if err != nil {
 		return err
@@ -80,6 +81,9 @@ func run(ctx context.Context, isEphemeral bool) error {
 	}
 	if err := seed(ctx, application); err != nil {
 		return fmt.Errorf("seed database %s: %w", db.name, err)
+	}
+	if rendersAudio {
+		return renderAudio(ctx, application)
 	}
 	fmt.Printf("API: http://%s\nInbox: http://%s/messages\n", config.HTTPAddress, config.InboxAddress)
 

@@ -19,7 +19,7 @@ func main() {
 		SilenceErrors:     true,
 		CompletionOptions: cobra.CompletionOptions{DisableDefaultCmd: true},
 	}
-	root.AddCommand(newServeCommand(), newWorkerCommand(), newMigrateCommand(), newGrantRoleCommand())
+	root.AddCommand(newServeCommand(), newWorkerCommand(), newMigrateCommand(), newGrantRoleCommand(), newContentCommand())
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := root.ExecuteContext(ctx)
