@@ -1,5 +1,6 @@
 import { isAxiosError } from 'axios';
 import { DownloadStatusError } from '../platform';
+import type { SessionEndReason } from '../store/session';
 import type { Schemas } from './apiTypes';
 
 export type Problem = Partial<Schemas['Problem']>;
@@ -57,6 +58,14 @@ export function toApiError(error: unknown): unknown {
 
 export function hasErrorCode(error: unknown, code: string): error is ApiError {
   return error instanceof ApiError && error.code === code;
+}
+
+/** Returns why `error` ends the session, or `null` when it does not. */
+export function getSessionEndReason(error: ApiError): SessionEndReason | null {
+  if (error.code === 'accountClosed' || error.code === 'accountSuspended') {
+    return error.code;
+  }
+  return error.status === 401 ? 'expired' : null;
 }
 
 /** Reports whether the same request may succeed later. */

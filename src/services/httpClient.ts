@@ -1,8 +1,13 @@
 import { onlineManager } from '@tanstack/react-query';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { createEventChannel } from '../platform/eventChannel';
-import { getSessionToken } from '../store/session';
-import { ApiError, createOfflineError, toApiError } from './apiError';
+import { getSessionToken, type SessionEndReason } from '../store/session';
+import {
+  ApiError,
+  createOfflineError,
+  getSessionEndReason,
+  toApiError,
+} from './apiError';
 import { recordServerTime } from './serverClock';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -14,8 +19,8 @@ export const httpClient = axios.create({
   paramsSerializer: { indexes: null },
 });
 
-/** Receives each 401 or `accountClosed` answer to the current session's token. */
-export const sessionRejections = createEventChannel<ApiError>();
+/** Emits when the server rejects the current session's token. */
+export const sessionRejections = createEventChannel<SessionEndReason>();
 
 function readServerTime(response?: AxiosResponse): void {
   const serverTimeMs = Number(response?.headers['x-server-time']);
@@ -44,9 +49,9 @@ export async function sendHttpRequest<Result>(
     if (error.status === 0 && !onlineManager.isOnline()) {
       throw createOfflineError();
     }
-    const isRejection = error.status === 401 || error.code === 'accountClosed';
-    if (isRejection && token && token === getSessionToken()) {
-      sessionRejections.emit(error);
+    const endReason = getSessionEndReason(error);
+    if (endReason && token && token === getSessionToken()) {
+      sessionRejections.emit(endReason);
     }
     throw error;
   }

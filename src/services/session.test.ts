@@ -66,6 +66,19 @@ test('403 accountClosed erases the stored data, downloads and reminder', async (
   expect(cancel).toHaveBeenCalledTimes(1);
 });
 
+test('403 accountSuspended signs out and keeps the stored data', async () => {
+  const context = await startWithUserData();
+  context.api.fail('get', '/me', 403, 'accountSuspended');
+
+  await expect(api.get('/me')).rejects.toThrow('accountSuspended');
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(useSessionStore.getState().endReason).toBe('accountSuspended');
+  expect(getUserKeys(context)).toContain(
+    `user/${context.api.user.id}/drafts/thread`,
+  );
+});
+
 test('a token left in the keychain by an uninstall opens no session', async () => {
   const context = await startTestServices();
   context.platform.keyValueStorage.values.clear();

@@ -115,8 +115,8 @@ export function setCurrentUser(user: Schemas['User']): void {
 }
 
 /** Returns to sign-in and keeps the user's queues, cache and drafts for their next session. */
-export async function expireSession(): Promise<void> {
-  await closeSession('expired');
+export async function expireSession(reason: SessionEndReason): Promise<void> {
+  await closeSession(reason);
   await removeCredentials();
 }
 

@@ -52,11 +52,11 @@ function watchAppState(): () => void {
 }
 
 function watchSessionRejections(): () => void {
-  return sessionRejections.subscribe(error => {
+  return sessionRejections.subscribe(reason => {
     const ending =
-      error.code === 'accountClosed'
-        ? wipeLocalData('accountClosed')
-        : expireSession();
+      reason === 'accountClosed'
+        ? wipeLocalData(reason)
+        : expireSession(reason);
     ending.catch(console.error);
   });
 }

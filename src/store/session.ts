@@ -9,7 +9,7 @@ export interface Session {
   storage: ScopedStorage;
 }
 
-export type SessionEndReason = 'expired' | 'accountClosed';
+export type SessionEndReason = 'expired' | 'accountClosed' | 'accountSuspended';
 
 interface SessionState {
   session: Session | null;

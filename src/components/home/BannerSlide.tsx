@@ -1,3 +1,4 @@
+import Headphones from 'lucide-react-native/icons/headphones';
 import Play from 'lucide-react-native/icons/play';
 import { View } from 'react-native';
 import { createStyles, useTheme, type ColorName } from '../../theme';
@@ -88,11 +89,11 @@ export function BannerSlide({ slide, width }: { slide: Slide; width: number }) {
           trackColor={tint ? 'surface' : 'primaryMuted'}
         >
           <View style={[styles.disc, { backgroundColor: colors[discColor] }]}>
-            {artwork === 'listening' ? (
+            {artwork === 'listening' && !isDark ? (
               <Illustration name="listening" panel={false} width={DISC_SIZE} />
             ) : (
               <Icon
-                icon={artwork}
+                icon={artwork === 'listening' ? Headphones : artwork}
                 size={44}
                 strokeWidth={1.6}
                 color="onAccent"

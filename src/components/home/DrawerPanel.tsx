@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
   ReduceMotion,
@@ -82,7 +82,9 @@ export function DrawerPanel({ visible, onClose, children }: DrawerPanelProps) {
         onAccessibilityEscape={onClose}
         style={[styles.panel, panelStyle]}
       >
-        <GradientBackground />
+        <View style={styles.gradient}>
+          <GradientBackground />
+        </View>
         <ScrollView
           contentContainerStyle={[
             styles.content,
@@ -110,5 +112,6 @@ const useStyles = createStyles(({ colors, radius }) => ({
     borderBottomRightRadius: radius.sheet,
     backgroundColor: colors.background,
   },
+  gradient: { position: 'absolute', width: '100%', height: 280 },
   content: { flexGrow: 1, paddingHorizontal: spacing.sm },
 }));

@@ -3,13 +3,14 @@ import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import { useTranslation } from 'react-i18next';
 import type { TabScreenProps } from '../../navigation/types';
 import type { Schemas } from '../../services/apiTypes';
+import { spacing } from '../../theme';
 import { Avatar, ListGroup, ListRow, SectionHeader, Stack } from '../ui';
 
 export function NewestOffers({ offers }: { offers: Schemas['HomeOffer'][] }) {
   const { t } = useTranslation(['home', 'common']);
   const navigation = useNavigation<TabScreenProps<'Home'>['navigation']>();
   return (
-    <Stack gap={0}>
+    <Stack gap={spacing.sm}>
       <SectionHeader
         title={t('offers.title')}
         actionLabel={t('common:actions.seeAll')}

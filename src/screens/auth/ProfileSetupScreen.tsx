@@ -13,6 +13,7 @@ import {
   FormCheckbox,
   Screen,
   ScreenHeader,
+  Stack,
 } from '../../components/ui';
 import { useUpdateProfile } from '../../hooks/queries/useUpdateProfile';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
@@ -75,10 +76,12 @@ export function ProfileSetupScreen() {
       }
     >
       <AuthHeading title={t('profile.title')} message={t('profile.message')} />
-      <FormProvider {...form}>
-        <ProfileFields />
-      </FormProvider>
-      <LegalLinks />
+      <Stack gap={0}>
+        <FormProvider {...form}>
+          <ProfileFields />
+        </FormProvider>
+        <LegalLinks />
+      </Stack>
     </Screen>
   );
 }

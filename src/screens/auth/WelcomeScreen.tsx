@@ -36,8 +36,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       {passkeySignIn.isIdle && endReason === 'expired' && (
         <Notice message={t('welcome.expired')} />
       )}
-      {passkeySignIn.isIdle && endReason === 'accountClosed' && (
-        <Notice tone="danger" message={t('common:errors.accountClosed')} />
+      {passkeySignIn.isIdle && endReason && endReason !== 'expired' && (
+        <Notice tone="danger" message={t(`common:errors.${endReason}`)} />
       )}
       {hasPasskeys && (
         <Button

@@ -2,7 +2,12 @@ import { onlineManager, type QueryKey } from '@tanstack/react-query';
 import { createEventChannel } from '../../platform/eventChannel';
 import { getBackoffDelayMs } from '../../utils/backoff';
 import { sendApiRequest } from '../api';
-import { ApiError, createOfflineError, isTransientError } from '../apiError';
+import {
+  ApiError,
+  createOfflineError,
+  getSessionEndReason,
+  isTransientError,
+} from '../apiError';
 import type { ApiPath, ApiResult, WriteMethod } from '../apiTypes';
 import { queryClient } from '../queryClient';
 import type { ScopedStorage } from '../scopedStorage';
@@ -244,7 +249,7 @@ export class WriteQueue {
 function isRefusal(error: unknown): error is ApiError {
   return (
     error instanceof ApiError &&
-    error.status !== 401 &&
+    !getSessionEndReason(error) &&
     !isTransientError(error)
   );
 }
