@@ -1,6 +1,6 @@
 import Headphones from 'lucide-react-native/icons/headphones';
 import Play from 'lucide-react-native/icons/play';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createStyles, useTheme, type ColorName } from '../../theme';
 import {
   Card,
@@ -29,12 +29,16 @@ export interface Slide {
 
 const RING_SIZE = 108;
 const DISC_SIZE = 88;
+const LARGE_TITLE_MIN_WIDTH = 330;
 
 export function BannerSlide({ slide, width }: { slide: Slide; width: number }) {
   const { colors, isDark } = useTheme();
   const styles = useStyles();
   const { tint, title, subtitle, actionLabel, actionIcon, artwork, progress } =
     slide;
+  const { fontScale } = useWindowDimensions();
+  const isTitleCompact =
+    title.length > 16 || width / fontScale < LARGE_TITLE_MIN_WIDTH;
   const emphasis = tint ? 'primary' : 'onPrimaryAccent';
   const onEmphasis = tint ? 'onPrimary' : 'primary';
   const discColor = tint || isDark ? 'illustrationPanel' : 'accent';
@@ -50,7 +54,7 @@ export function BannerSlide({ slide, width }: { slide: Slide; width: number }) {
       <Stack flex={1} gap={12} justify="space-between" style={styles.texts}>
         <Stack gap={0}>
           <Text
-            variant={title.length > 16 ? 'headline' : 'subtitle'}
+            variant={isTitleCompact ? 'headline' : 'subtitle'}
             color={tint ? 'textPrimary' : 'onPrimary'}
             numberOfLines={2}
           >

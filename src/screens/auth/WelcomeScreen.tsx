@@ -20,12 +20,19 @@ import { usePlatform } from '../../platform';
 import { useSessionStore } from '../../store/session';
 import { spacing } from '../../theme';
 
+const TEXT_AND_BUTTONS_HEIGHT = 470;
+const MIN_ILLUSTRATION_WIDTH = 160;
+
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation(['auth', 'common']);
   const { width, height } = useWindowDimensions();
   const hasPasskeys = usePlatform().passkeys.isSupported();
   const endReason = useSessionStore(state => state.endReason);
   const passkeySignIn = usePasskeySignIn();
+  const illustrationWidth = Math.min(
+    width - 2 * spacing.screen,
+    Math.max(height - TEXT_AND_BUTTONS_HEIGHT, MIN_ILLUSTRATION_WIDTH),
+  );
 
   const footer = (
     <>
@@ -75,10 +82,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       }
     >
       <Stack align="center">
-        <Illustration
-          name="welcome"
-          width={Math.min(width - 2 * spacing.screen, (height - 480) * 1.05)}
-        />
+        <Illustration name="welcome" width={illustrationWidth} />
       </Stack>
       <Stack gap={spacing.sm} style={{ marginTop: spacing.xs }}>
         <HighlightedTitle variant="display" text={t('welcome.title')} />
