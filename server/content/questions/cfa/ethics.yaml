@@ -18,7 +18,7 @@ questions:
     stem: >-
       Tariq Bell, CFA, finds that his team is selling a fund with an illegal prospectus. His supervisor and
       compliance refuse to act. The Standards require him to:
-    correct: Dissociate from the sales
+    correct: Dissociate from the sales, even if that means resigning
     distractors:
       - Report the firm to the regulator in all cases
       - Continue after recording his objection
@@ -70,7 +70,7 @@ questions:
     stem: >-
       A mine can be reached only by its owner's charter plane and has only basic company lodging. Analyst Ravi
       Nolan, CFA, may:
-    correct: Accept the modest flight and lodging
+    correct: Accept the flight and lodging if he remains objective
     distractors:
       - Accept only if he already rates the stock a buy
       - Never visit at the owner's expense
@@ -83,7 +83,7 @@ questions:
     stem: >-
       Investment bankers press Sara Lund, CFA, to upgrade a client that her analysis rates a sell. If the firm
       will not publish a sell, it should:
-    correct: Restrict the stock and give only facts
+    correct: Put the stock on a restricted list and give only factual information
     distractors:
       - Publish a hold as a compromise
       - Publish a buy that discloses the banking relationship
@@ -185,7 +185,7 @@ questions:
   - id: cfa-ethics-015
     stem: >-
       Which conduct most likely violates the Standard on Misconduct?
-    correct: Submitting forged expense receipts
+    correct: Submitting forged receipts for travel expenses
     distractors:
       - Being arrested at a peaceful protest
       - Filing for bankruptcy after medical bills
@@ -211,7 +211,7 @@ questions:
     stem: >-
       Zoé Karim, CFA, is promoted to oversee derivatives strategies that she does not understand. The Standard
       on Competence requires her to:
-    correct: Acquire the skills that the role needs
+    correct: Acquire the knowledge and skills that her new role demands
     distractors:
       - Earn another professional designation
       - Complete a fixed number of training hours each year
@@ -223,7 +223,7 @@ questions:
   - id: cfa-ethics-018
     stem: >-
       A chief financial officer privately tells Ben Arnaud, CFA, of an unannounced takeover bid. Arnaud may:
-    correct: Neither trade nor prompt others to trade
+    correct: Neither trade on the news nor prompt anyone else to trade on it
     distractors:
       - Trade for clients but not for himself
       - Tip colleagues if he does not profit
@@ -262,7 +262,7 @@ questions:
     stem: >-
       Ivan Costa's dentist, who has no link to a company, guesses that it will be acquired. This information
       is most likely:
-    correct: Immaterial, as the source is unreliable
+    correct: Immaterial, because the source has no reliable knowledge
     distractors:
       - Material, because it concerns a possible acquisition
       - Inside information, as it is unpublished
@@ -325,7 +325,7 @@ questions:
     stem: >-
       Tom Renard, CFA, sells a large holding in an illiquid stock to meet redemptions, and its price drops 9%.
       He most likely:
-    correct: Has not manipulated the market
+    correct: Has not manipulated the market, as he did not intend to mislead
     distractors:
       - Has manipulated the market by moving the price
       - Had to announce the sale beforehand
@@ -362,7 +362,7 @@ questions:
     stem: >-
       A client instructs Adam Leroy, CFA, to use a particular broker, which provides services to her but
       executes poorly. Leroy should:
-    correct: Comply and warn her about execution
+    correct: Comply and warn that she may not get best execution
     distractors:
       - Refuse, as directed brokerage is prohibited
       - Send other clients' trades there too
@@ -426,7 +426,7 @@ questions:
     stem: >-
       An oversubscribed IPO suits several clients of Sam Girard, CFA, who all placed orders. He should
       allocate shares:
-    correct: Pro rata by order size
+    correct: Among the clients, pro rata by order size
     distractors:
       - To the highest-fee accounts first
       - To accounts with recent losses
@@ -477,7 +477,7 @@ questions:
     stem: >-
       Karl Mbeki, CFA, buys protective puts for a cautious client whose mandate allows derivatives.
       Suitability should be judged by:
-    correct: Their effect on the whole portfolio
+    correct: Their effect on the risk and return of the whole portfolio
     distractors:
       - Their volatility as a stand-alone investment
       - Whether they expire in the money
@@ -503,7 +503,7 @@ questions:
     stem: >-
       A client insists on an unsuitable trade that would materially change her portfolio's risk. After
       explaining the problem, her adviser should:
-    correct: Seek to update her policy statement
+    correct: Seek to update her investment policy statement first
     distractors:
       - Execute it without further steps
       - Offset it secretly with another trade
@@ -576,7 +576,7 @@ questions:
   - id: cfa-ethics-046
     stem: >-
       A valid court order requires Jon Aubert, CFA, to hand over a client's records. He should:
-    correct: Provide the records
+    correct: Provide the records that the order requires of him
     distractors:
       - Refuse unless the client agrees in writing
       - Destroy the sensitive pages
@@ -626,7 +626,7 @@ questions:
     stem: >-
       While still employed, Leo Hahn, CFA, registers a future competing firm and leases an office on weekends.
       He contacts no clients. He:
-    correct: Has not violated the Standards
+    correct: Has made permissible preparations to compete
     distractors:
       - Has violated his duty of loyalty
       - Needed his employer's written consent
@@ -703,7 +703,7 @@ questions:
     stem: >-
       A client unexpectedly gives Otto Meyer, CFA, concert tickets as thanks for last year's results. Under
       the Standards, he may:
-    correct: Accept and disclose them to his employer
+    correct: Accept the tickets, provided that he discloses them to his employer
     distractors:
       - Accept without telling anyone
       - Never accept a gift from a client
@@ -778,7 +778,7 @@ questions:
     stem: >-
       Hana Rey, CFA, disagrees with her team's conclusion but accepts that it has a reasonable and adequate
       basis. She:
-    correct: May leave her name on the report
+    correct: May remain identified as an author of the report
     distractors:
       - Must remove her name from the report
       - Must send clients her own forecast
@@ -827,7 +827,7 @@ questions:
   - id: cfa-ethics-066
     stem: >-
       A firm replaces fundamental stock picking with an algorithm. Its charterholder manager must:
-    correct: Tell clients and prospects promptly
+    correct: Promptly tell clients and prospects about the new process
     distractors:
       - Tell clients only if performance deteriorates
       - Publish the complete source code
@@ -915,7 +915,7 @@ questions:
   - id: cfa-ethics-073
     stem: >-
       Kim Lacroix, CFA, earns a larger bonus for selling in-house funds. When recommending them, she must:
-    correct: Disclose the incentive to clients
+    correct: Disclose the incentive to clients and prospects
     distractors:
       - Say nothing if the funds are suitable
       - Disclose it only if a client asks
@@ -1051,7 +1051,7 @@ questions:
   - id: cfa-ethics-084
     stem: >-
       Bea Noel stops paying her CFA Institute dues and filing her annual conduct statement. She:
-    correct: Must stop using the designation
+    correct: Must stop using the designation until she is reinstated
     distractors:
       - May use it because she passed all the exams
       - May use it on social media only
@@ -1112,7 +1112,7 @@ questions:
   - id: cfa-ethics-089
     stem: >-
       Who can claim compliance with the GIPS standards?
-    correct: A firm that manages assets
+    correct: A firm that manages actual assets for clients
     distractors:
       - An individual portfolio manager
       - A vendor of performance software
@@ -1124,7 +1124,7 @@ questions:
   - id: cfa-ethics-090
     stem: >-
       Under the GIPS standards, a strategy's composite must include its:
-    correct: Actual fee-paying discretionary accounts
+    correct: Actual fee-paying discretionary segregated accounts
     distractors:
       - Model portfolios as well as actual accounts
       - Ten largest accounts only
@@ -1194,3 +1194,15 @@ questions:
       The definition follows how the business presents itself and should be the broadest meaningful one.
       Selecting portfolios would allow cherry-picking.
     difficulty: 3
+  - id: cfa-ethics-096
+    stem: >-
+      What most clearly distinguishes a profession from an ordinary occupation?
+    correct: Specialized knowledge under a shared code of ethics
+    distractors:
+      - Above-average pay for its practitioners
+      - A guarantee of good client outcomes
+      - Exemption from government regulation
+    explanation: >-
+      A profession earns trust through expertise, service to others and enforced ethical standards. High pay
+      is neither necessary nor sufficient.
+    difficulty: 2
