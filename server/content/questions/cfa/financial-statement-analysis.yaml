@@ -790,3 +790,16 @@ questions:
       Conservatism is the failure to update sufficiently for new information. Illusion of control would show
       as faith that ever more detail makes the model accurate.
     difficulty: 2
+  - id: cfa-financial-statement-analysis-066
+    stem: >-
+      A company highlights an adjusted profit that excludes restructuring charges incurred in each of the last
+      six years. An analyst should:
+    correct: Treat the charges as a recurring cost of the business
+    distractors:
+      - Accept the exclusion, since restructuring is unusual
+      - Add the charges to revenue
+      - Reclassify the charges as financing
+    explanation: >-
+      Costs that return every year belong in sustainable earnings. Management's label does not make them
+      exceptional.
+    difficulty: 2
