@@ -53,7 +53,7 @@ questions:
       A high-water mark prevents a manager from:
     correct: Charging performance fees on the recovery of past losses
     distractors:
-      - Charging management fees in a losing year
+      - Charging management fees in any year in which the fund loses money
       - Using leverage after a loss
       - Accepting new investors
     explanation: >-
@@ -76,7 +76,7 @@ questions:
       A clawback provision allows limited partners to:
     correct: Recover excess performance fees after later losses
     distractors:
-      - Withdraw their capital at any time
+      - Withdraw their capital at any time if performance disappoints
       - Cancel their uncalled commitments
       - Veto individual investments
     explanation: >-
@@ -232,7 +232,7 @@ questions:
       In a dividend recapitalization, a private equity fund:
     correct: Takes out cash funded by new debt while keeping control
     distractors:
-      - Sells its whole stake to the public
+      - Sells its whole stake to the public and distributes the proceeds
       - Injects equity to repay the company's debt
       - Liquidates the company's assets
     explanation: >-
@@ -254,7 +254,7 @@ questions:
       Mezzanine debt typically:
     correct: Ranks below senior debt and carries an equity feature
     distractors:
-      - Ranks above senior secured debt
+      - Ranks above senior secured debt and carries a lower coupon
       - Yields less than senior debt
       - Ranks below common equity
     explanation: >-

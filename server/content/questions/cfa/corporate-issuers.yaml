@@ -42,7 +42,7 @@ questions:
       A special purpose acquisition company is:
     correct: A listed shell that raises cash to buy a private business
     distractors:
-      - A subsidiary that holds securitized loans
+      - A subsidiary that holds securitized loans on behalf of bondholders
       - A private fund that lends to start-ups
       - A state agency that privatizes firms
     explanation: >-
@@ -366,7 +366,7 @@ questions:
       Under Modigliani and Miller's assumptions without taxes, more debt:
     correct: Raises the cost of equity and leaves WACC unchanged
     distractors:
-      - Lowers WACC because debt is cheaper
+      - Lowers WACC because debt is a cheaper source than equity
       - Raises the value of the company
       - Lowers the cost of equity
     explanation: >-

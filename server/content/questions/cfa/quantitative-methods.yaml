@@ -465,7 +465,7 @@ questions:
     distractors:
       - Underfitted
       - Unsupervised
-      - Too simple
+      - Well generalized
     explanation: >-
       It has learned noise as if it were signal. An underfitted model performs poorly on the training data
       too.
