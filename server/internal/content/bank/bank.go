@@ -4,8 +4,10 @@ import (
 	"bytes"
 	"errors"
 	"fmt"
+	"io"
 	"io/fs"
 	"path"
+	"slices"
 	"strings"
 
 	"go.yaml.in/yaml/v3"
@@ -28,7 +30,7 @@ type Bank struct {
 func Read(files fs.FS) (*Bank, error) {
 	var paths []string
 	err := fs.WalkDir(files, ".", func(filePath string, _ fs.DirEntry, err error) error {
-		if extension := path.Ext(filePath); extension == ".yaml" || extension == ".md" {
+		if slices.Contains([]string{".yaml", ".yml", ".md"}, strings.ToLower(path.Ext(filePath))) {
 			paths = append(paths, filePath)
 		}
 		return err
@@ -97,5 +99,9 @@ func (b *Bank) registerID(filePath, id string) {
 func decodeYAML(data []byte, target any) error {
 	decoder := yaml.NewDecoder(bytes.NewReader(data))
 	decoder.KnownFields(true)
-	return decoder.Decode(target)
+	err := decoder.Decode(target)
+	if errors.Is(err, io.EOF) {
+		return errors.New("the YAML document is empty")
+	}
+	return err
 }

@@ -77,3 +77,16 @@ func TestNoteSavedOnWindowsReadsLikeACleanOne(t *testing.T) {
 
 	assert.Equal(t, readNote(clean), readNote("\ufeff"+strings.ReplaceAll(clean, "\n", "\r\n")))
 }
+
+func TestFileWithAnotherSpellingOfTheExtensionIsRead(t *testing.T) {
+	parsed, err := bank.Read(fstest.MapFS{"a.YML": {Data: []byte(ethicsHeader + formatQuestion("q", "Stem"))}})
+
+	require.NoError(t, err)
+	assert.Len(t, parsed.Items, 1)
+}
+
+func TestEmptyFileIsRefused(t *testing.T) {
+	_, err := bank.Read(newDirectory(""))
+
+	assert.EqualError(t, err, "questions/a.yaml: the YAML document is empty")
+}
