@@ -8,7 +8,7 @@ questions:
     distractors:
       - 'Yes, it''s perfectly safe.'
       - 'Since last Tuesday.'
-      - 'I kept the receipt for you.'
+      - 'I kept the receipt.'
     explanation: >-
       **Where** demande un lieu. « Since last Tuesday » donne un repère de temps.
     difficulty: 1
@@ -27,7 +27,7 @@ questions:
     correct: 'A nurse from the clinic.'
     distractors:
       - 'Of course you can.'
-      - 'It leads to the parking lot.'
+      - 'It leads outside.'
       - 'On the first floor.'
     explanation: >-
       **Who** demande une personne. « Leads » reprend le verbe dans un autre sens.
@@ -118,7 +118,7 @@ questions:
     distractors:
       - 'Three pairs, please.'
       - 'Nearly two weeks.'
-      - 'Because it was leaking so badly.'
+      - 'Because it was leaking.'
     explanation: >-
       Sans facture, le prix reste inconnu. « Two weeks » répondrait à **how long**.
     difficulty: 2
@@ -217,7 +217,7 @@ questions:
     correct: 'Twenty more guests just registered.'
     distractors:
       - 'She chairs the committee.'
-      - 'Yes, it was a very moving ceremony.'
+      - 'Yes, it was very moving.'
       - 'They share an office.'
     explanation: >-
       Ces nouveaux inscrits laissent entendre qu’il en manquera. « It was » parle à tort du passé.

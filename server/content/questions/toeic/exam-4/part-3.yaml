@@ -23,7 +23,7 @@ groups:
       - stem: 'What does the man suggest?'
         correct: 'Using another production line'
         distractors:
-          - 'Waiting for a technician to arrive'
+          - 'Waiting for a technician'
           - 'Postponing a pickup'
           - 'Replacing a sensor'
         explanation: >-
@@ -132,7 +132,7 @@ groups:
       - stem: 'Why does the man say, "the Hendersons finished their harvest yesterday"?'
         correct: 'To suggest a source of workers'
         distractors:
-          - 'To complain about his crew''s slow progress'
+          - 'To complain about his crew'
           - 'To correct a date'
           - 'To congratulate a neighbor'
         explanation: >-
@@ -167,7 +167,7 @@ groups:
       - stem: 'What does the man propose?'
         correct: 'Gathering some details later'
         distractors:
-          - 'Hiring a new marketing agency'
+          - 'Hiring a marketing agency'
           - 'Filming more workouts'
           - 'Delaying a launch'
         explanation: >-
@@ -228,7 +228,7 @@ groups:
       - stem: 'Why is a shipment being held?'
         correct: 'Some documents are inconsistent.'
         distractors:
-          - 'Some cartons were damaged in transit.'
+          - 'Some cartons were damaged.'
           - 'A container is too heavy.'
           - 'A tax has not been paid.'
         explanation: >-
@@ -344,7 +344,7 @@ groups:
       - stem: 'What caused the problem?'
         correct: 'Items went to the wrong place.'
         distractors:
-          - 'A storage area was locked all morning.'
+          - 'A storage area was locked.'
           - 'A booth was booked twice.'
           - 'A truck broke down.'
         explanation: >-
@@ -378,7 +378,7 @@ groups:
       - stem: 'What will the woman do on Saturday?'
         correct: 'Transport some equipment'
         distractors:
-          - 'Conduct a laboratory experiment'
+          - 'Conduct an experiment'
           - 'Tour a building'
           - 'Take a driving test'
         explanation: >-
@@ -480,7 +480,7 @@ groups:
       - stem: 'What will be discussed on Monday?'
         correct: 'Setting up automatic alerts'
         distractors:
-          - 'Buying new inventory software'
+          - 'Buying new software'
           - 'Hiring more welders'
           - 'Reducing overtime'
         explanation: >-

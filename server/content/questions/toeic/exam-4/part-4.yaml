@@ -58,9 +58,9 @@ groups:
           Elle a laissé un échantillon à l’accueil. Elle n’est pas une patiente du cabinet.
         difficulty: 1
       - stem: 'Why does the speaker say, "the installers are booked for Monday"?'
-        correct: 'To urge a quick decision'
+        correct: 'To encourage a quick decision'
         distractors:
-          - 'To apologize for a long delay'
+          - 'To apologize for a delay'
           - 'To refuse a new project'
           - 'To suggest another company'
         explanation: >-
@@ -83,7 +83,7 @@ groups:
       - stem: 'Why has the tour been changed?'
         correct: 'Equipment is being installed.'
         distractors:
-          - 'The weather is getting worse.'
+          - 'The weather is poor.'
           - 'The group is too large.'
           - 'A walkway is flooded.'
         explanation: >-
@@ -138,7 +138,7 @@ groups:
       - stem: 'What is the report mainly about?'
         correct: 'A new use for a building'
         distractors:
-          - 'The closing of a shoe factory'
+          - 'A factory closure'
           - 'A highway expansion'
           - 'Rising food prices'
         explanation: >-
@@ -188,7 +188,7 @@ groups:
       - stem: 'What are listeners asked to do?'
         correct: 'Verify customer information'
         distractors:
-          - 'Put up signs near the registers'
+          - 'Put up some signs'
           - 'Arrive earlier'
           - 'Count some cash'
         explanation: >-
@@ -244,7 +244,7 @@ groups:
         correct: 'Charge their devices'
         distractors:
           - 'Report an outage'
-          - 'Pay their monthly bills'
+          - 'Pay their bills'
           - 'Borrow a heater'
         explanation: >-
           On peut y recharger un téléphone. Les factures se règlent dans l’application.
@@ -291,7 +291,7 @@ groups:
       - stem: 'What will the listeners do next?'
         correct: 'Have their pictures taken'
         distractors:
-          - 'Pick up their tools at the gate'
+          - 'Pick up their tools'
           - 'Repair a fence'
           - 'Unload a trailer'
         explanation: >-

@@ -108,7 +108,7 @@ questions:
     distractors:
       - 'temporary'
       - 'temporariness'
-      - 'more temporary'
+      - 'temporize'
     explanation: >-
       Il faut un adverbe pour modifier « closed ». « Temporary » est un adjectif.
     difficulty: 1
@@ -268,7 +268,7 @@ questions:
     distractors:
       - 'partner'
       - 'partnered'
-      - 'partnering with'
+      - 'partners'
     explanation: >-
       **In partnership** signifie en collaboration. « Partner » désigne la personne.
     difficulty: 2

@@ -11,7 +11,7 @@ groups:
       - stem: 'What is the purpose of the notice?'
         correct: 'To announce a change of location'
         distractors:
-          - 'To introduce a new kind of blood test'
+          - 'To introduce a new test'
           - 'To explain a fee'
           - 'To extend opening hours'
         explanation: >-
@@ -62,7 +62,7 @@ groups:
       - stem: 'Why is the auction being held?'
         correct: 'The owners are ending their careers.'
         distractors:
-          - 'The farm is buying more modern machinery.'
+          - 'The farm is buying new machinery.'
           - 'A charity needs funds.'
           - 'The animals need more space.'
         explanation: >-
@@ -71,7 +71,7 @@ groups:
       - stem: 'What must buyers do?'
         correct: 'Arrange their own transportation'
         distractors:
-          - 'Attend the inspection on Friday afternoon'
+          - 'Attend an inspection'
           - 'Pay in cash'
           - 'Bid online'
         explanation: >-
@@ -114,7 +114,7 @@ groups:
       - stem: 'What is suggested about Ms. Cole?'
         correct: 'She has studied at the institute before.'
         distractors:
-          - 'She has lost the card she uses to enter the building.'
+          - 'She has lost her entry card.'
           - 'She works with Mr. Mehta.'
           - 'She is busy on Mondays.'
         explanation: >-
@@ -214,7 +214,7 @@ groups:
       - stem: 'What is required of applicants?'
         correct: 'Experience with delicate items'
         distractors:
-          - 'A university degree in art history'
+          - 'A degree in art history'
           - 'Their own camera'
           - 'A teaching certificate'
         explanation: >-
@@ -253,7 +253,7 @@ groups:
       - stem: 'At 2:10 P.M., what does Mr. Vega imply when he writes, "They have waiting rooms full of patients"?'
         correct: 'The quicker option is necessary.'
         distractors:
-          - 'The clinics should hire more staff.'
+          - 'The clinics need more staff.'
           - 'He cannot visit a client today.'
           - 'More testing is needed.'
         explanation: >-
@@ -290,7 +290,7 @@ groups:
       - stem: 'What is the article mainly about?'
         correct: 'A partnership that benefits both sides'
         distractors:
-          - 'A disagreement between neighboring landowners'
+          - 'A dispute between neighbors'
           - 'A new type of solar panel'
           - 'A decline in sheep farming'
         explanation: >-
@@ -339,7 +339,7 @@ groups:
       - stem: 'What is the main purpose of the letter?'
         correct: 'To give the results of an inspection'
         distractors:
-          - 'To schedule a second visit to a factory'
+          - 'To schedule a second visit'
           - 'To advertise a training course'
           - 'To order packaging'
         explanation: >-
@@ -401,7 +401,7 @@ groups:
       - stem: 'Why does Ms. Moreau need storage space?'
         correct: 'Her premises are being expanded.'
         distractors:
-          - 'Her refrigerator has broken down.'
+          - 'Her refrigerator is broken.'
           - 'She is launching a product.'
           - 'She is moving to a new city.'
         explanation: >-
@@ -451,7 +451,7 @@ groups:
       - stem: 'What does Mr. Ames ask department heads to do?'
         correct: 'Publicize a contest to certain staff'
         distractors:
-          - 'Select judges for each of four categories'
+          - 'Select some judges'
           - 'Work a night shift'
           - 'Reduce their budgets'
         explanation: >-
@@ -541,7 +541,7 @@ groups:
       - stem: 'What is suggested about Mr. Volkov?'
         correct: 'He belongs to the Builders'' Guild.'
         distractors:
-          - 'He attends the Expo every single year.'
+          - 'He attends the Expo every year.'
           - 'He drove to the venue.'
           - 'He gave a presentation.'
         explanation: >-
@@ -696,7 +696,7 @@ groups:
       - stem: 'What will happen on Sunday?'
         correct: 'Visitors will enter at no charge.'
         distractors:
-          - 'A fund-raising concert will be held.'
+          - 'A concert will be held.'
           - 'Roof repairs will begin.'
           - 'A grant will be awarded.'
         explanation: >-
