@@ -57,8 +57,8 @@ questions:
     correct: 'since'
     distractors:
       - 'for'
-      - 'during'
-      - 'from'
+      - 'while'
+      - 'ago'
     explanation: >-
       **Since** donne le point de départ avec le present perfect. « For » introduit une durée.
     difficulty: 1
