@@ -26,7 +26,7 @@ questions:
     stem: 'Where can I recharge my laptop?'
     correct: 'There''s an outlet under the desk.'
     distractors:
-      - 'There''s no extra charge.'
+      - 'There''s no extra charge for delivery.'
       - 'For about two hours.'
       - 'Yes, it''s a new one.'
     explanation: >-
@@ -57,7 +57,7 @@ questions:
     correct: 'Haven''t you seen the forecast?'
     distractors:
       - 'To the town hall.'
-      - 'Yes, it was very moving.'
+      - 'Yes, it was a very moving performance.'
       - 'Close the door, please.'
     explanation: >-
       La question en retour désigne la météo comme cause. « To the town hall » répond à **where**.
