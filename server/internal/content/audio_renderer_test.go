@@ -14,7 +14,7 @@ import (
 func (f fixture) renderMissingClips() int {
 	f.t.Helper()
 	renderer := content.AudioRenderer{
-		DB: f.Importer.DB, Media: f.Media, Engine: &contenttest.SpeechEngine{}, WorkerCount: 2, Progress: io.Discard,
+		DB: f.DB, Media: f.Media, Engine: &contenttest.SpeechEngine{}, WorkerCount: 2, Progress: io.Discard,
 	}
 	clipCount, err := renderer.RenderMissingClips(f.t.Context())
 	require.NoError(f.t, err)

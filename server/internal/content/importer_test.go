@@ -222,7 +222,7 @@ func TestStatsSeparateAuthoredQuestionsFromVariants(t *testing.T) {
 	group.AudioDurationMs = 1_800_000
 	f.mustImport(content.Batch{Questions: []content.QuestionInput{first, second, draft}, Groups: []content.GroupInput{group}})
 
-	stats, err := content.ComputeStats(t.Context(), f.Importer.DB)
+	stats, err := content.ComputeStats(t.Context(), f.DB)
 
 	require.NoError(t, err)
 	assert.Equal(t, content.QuestionCounts{QuestionCount: 5, AuthoredQuestionCount: 3, QuestionTemplateCount: 1}, stats.QuestionCounts)

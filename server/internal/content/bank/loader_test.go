@@ -76,3 +76,21 @@ func TestExportReplacesOutdatedClips(t *testing.T) {
 	assert.Len(t, entries, 6)
 	assert.NoFileExists(t, filepath.Join(directory, "audio/outdated.mp3"))
 }
+
+func TestNoteIsLinkedToItsSheetAndDeck(t *testing.T) {
+	server := apptest.NewServer(t)
+
+	loadDirectory(t, server, fstest.MapFS{
+		"subjects/law/subject.yaml": {Data: []byte("{ id: law, name: Droit, icon: scale }")},
+		"subjects/law/notes/1.md":   {Data: []byte("---\n{ id: note, kind: note, title: Cours, sheet: sheet, deck: deck }\n---\nTexte")},
+		"subjects/law/notes/2.md":   {Data: []byte("---\n{ id: sheet, kind: sheet, title: Fiche }\n---\nTexte")},
+		"subjects/law/decks/1.yaml": {Data: []byte("{ id: deck, title: Cartes, cards: [{ id: a, front: Recto, back: Verso }] }")},
+	})
+
+	var notes []content.Note
+	require.NoError(t, server.Query().Order("position").Find(&notes).Error)
+	var card content.Card
+	require.NoError(t, server.Query().Take(&card).Error)
+	assert.Equal(t, &notes[1].ID, notes[0].SheetID)
+	assert.Equal(t, &card.DeckID, notes[0].DeckID)
+}
