@@ -1,10 +1,15 @@
 package app
 
-// cvServices are the fields that this feature adds to App.
-type cvServices struct{}
+import "jalon.app/server/internal/cv"
 
-type cvRoutes struct{}
+// cvServices are the fields that this feature adds to App.
+type cvServices struct {
+	CVs *cv.Service
+}
+
+type cvRoutes struct{ *cv.Handler }
 
 func (a *App) wireCV() cvRoutes {
-	return cvRoutes{}
+	a.CVs = &cv.Service{DB: a.DB, Media: a.Media, Events: a.Events, Now: a.Now}
+	return cvRoutes{&cv.Handler{CVs: a.CVs}}
 }
