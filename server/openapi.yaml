@@ -59,6 +59,170 @@ paths:
         - account
       security:
         - bearer: []
+  /applications:
+    get:
+      operationId: listApplications
+      summary: Lists the caller's applications, newest first.
+      x-access: user
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: A page of 20 applications.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApplicationPage"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - application
+      security:
+        - bearer: []
+    post:
+      operationId: createApplication
+      summary: Applies to a published offer, and freezes the PDF of the CV.
+      description: Errors are 409 `alreadyApplied`, `offerClosed`, `offerUnavailable` or `ownOffer`, and those of the CV export.
+      x-access: user
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ApplicationInput"
+            example:
+              offerId: 0194f3a0-7c1e-7b52-9a3d-5e6f7a8b9c0d
+              cvId: 0194f3a0-7c1e-7b52-9a3d-5e6f7a8b9c0e
+              message: Je suis disponible dès le 5 juillet.
+      responses:
+        "201":
+          description: The application.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Application"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - application
+      security:
+        - bearer: []
+  /applications/{id}:
+    get:
+      operationId: getApplication
+      summary: Returns an application to its author or to the offer's owner. The owner's first read sets `viewed`.
+      x-access: user
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The application.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Application"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - application
+      security:
+        - bearer: []
+    patch:
+      operationId: updateApplication
+      summary: Sets the status of an application to one of the caller's offers.
+      description: A withdrawn application gives 409 `applicationWithdrawn`.
+      x-access: user
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ApplicationUpdate"
+            example:
+              status: shortlisted
+      responses:
+        "200":
+          description: The application.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Application"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - application
+      security:
+        - bearer: []
+  /applications/{id}/withdraw:
+    post:
+      operationId: withdrawApplication
+      summary: Withdraws one of the caller's applications for good.
+      description: A rejected application gives 409 `applicationRejected`.
+      x-access: user
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The application.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Application"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - application
+      security:
+        - bearer: []
+  /applications/{id}/pdf:
+    get:
+      operationId: getApplicationPdf
+      summary: Serves the frozen CV to the applicant or to the offer's owner. The owner's first read sets `viewed`.
+      x-access: user
+      x-download: true
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The PDF as it was sent.
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - application
+      security:
+        - bearer: []
+  /offers/{id}/applications:
+    get:
+      operationId: listOfferApplications
+      summary: Lists the applications to one of the caller's offers, newest first.
+      x-access: user
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: status
+          in: query
+          schema:
+            $ref: "#/components/schemas/ApplicationStatus"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: A page of 20 applications.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApplicationPage"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - application
+      security:
+        - bearer: []
   /auth/code/request:
     post:
       operationId: requestCode
@@ -558,6 +722,272 @@ paths:
       security:
         - {}
         - bearer: []
+  /offers:
+    get:
+      operationId: searchOffers
+      summary: Searches the published offers, newest first.
+      x-access: user
+      parameters:
+        - name: query
+          in: query
+          schema:
+            type: string
+            maxLength: 100
+        - name: city
+          in: query
+          schema:
+            type: string
+            maxLength: 100
+        - name: contractType
+          in: query
+          schema:
+            $ref: "#/components/schemas/ContractType"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: A page of 20 offers.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OfferPage"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - offer
+      security:
+        - bearer: []
+    post:
+      operationId: createOffer
+      summary: Submits an offer to the editors.
+      x-access: recruiter
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/OfferInput"
+            example:
+              title: Analyste financier junior
+              profession: Finance
+              companyName: Orvelle Finance
+              city: Lyon
+              contractType: internship
+              description: Tu étudies les comptes de PME régionales avec une équipe de six analystes.
+      responses:
+        "201":
+          description: The pending offer.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Offer"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - offer
+      security:
+        - bearer: []
+  /offers/{id}:
+    get:
+      operationId: getOffer
+      summary: Returns a published or closed offer. Its owner and editors can read it in any state.
+      x-access: user
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The offer.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Offer"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - offer
+      security:
+        - bearer: []
+    put:
+      operationId: updateOffer
+      summary: Replaces one of the caller's offers. A change returns it to `pending`.
+      description: A closed offer gives 409 `offerClosed`.
+      x-access: user
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/OfferInput"
+            example:
+              title: Analyste financier junior
+              profession: Finance
+              companyName: Orvelle Finance
+              city: Lyon
+              contractType: internship
+              description: Tu étudies les comptes de PME régionales avec une équipe de six analystes.
+      responses:
+        "200":
+          description: The offer.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Offer"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - offer
+      security:
+        - bearer: []
+  /offers/{id}/close:
+    post:
+      operationId: closeOffer
+      summary: Closes one of the caller's offers, keeps its applications and tells the applicants.
+      x-access: user
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: Closed.
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - offer
+      security:
+        - bearer: []
+  /me/offers:
+    get:
+      operationId: listOwnOffers
+      summary: Lists the offers that the caller submitted or imported, newest first.
+      x-access: user
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: A page of 20 offers.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OwnOfferPage"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - offer
+      security:
+        - bearer: []
+  /cities:
+    get:
+      operationId: listCities
+      summary: Suggests up to 10 cities that have published offers or listings.
+      x-access: user
+      parameters:
+        - name: query
+          in: query
+          schema:
+            type: string
+            maxLength: 100
+      responses:
+        "200":
+          description: The cities, most active first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CityList"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - offer
+      security:
+        - bearer: []
+  /saved-searches:
+    get:
+      operationId: listSavedSearches
+      summary: Lists the caller's saved searches, newest first.
+      x-access: user
+      responses:
+        "200":
+          description: The saved searches.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SavedSearchList"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - offer
+      security:
+        - bearer: []
+    post:
+      operationId: createSavedSearch
+      summary: Saves a search, with alerts on. An equivalent saved search is returned instead of a copy.
+      description: Past 20 saved searches the answer is 422 `tooManySavedSearches`.
+      x-access: user
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SavedSearchInput"
+            example:
+              query: finance
+              city: Lyon
+              contractType: internship
+      responses:
+        "201":
+          description: The saved search.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SavedSearch"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - offer
+      security:
+        - bearer: []
+  /saved-searches/{id}:
+    patch:
+      operationId: updateSavedSearch
+      summary: Turns the alerts of a saved search on or off.
+      x-access: user
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SavedSearchUpdate"
+            example:
+              hasAlerts: false
+      responses:
+        "200":
+          description: The saved search.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SavedSearch"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - offer
+      security:
+        - bearer: []
+    delete:
+      operationId: deleteSavedSearch
+      summary: Deletes a saved search.
+      x-access: user
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - offer
+      security:
+        - bearer: []
   /attempts:
     post:
       operationId: startAttempt
@@ -796,6 +1226,52 @@ paths:
           $ref: "#/components/responses/Problem"
       tags:
         - practice
+      security:
+        - bearer: []
+  /recruiter-requests:
+    post:
+      operationId: createRecruiterRequest
+      summary: Asks the editors for a recruiter account. It replaces the caller's rejected request.
+      description: Errors are 409 `recruiterRequestPending` or `notAStudent`, and 422 `invalidSiret`.
+      x-access: user
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecruiterRequestInput"
+            example:
+              companyName: Orvelle Finance
+              siret: 123 456 782 00010
+      responses:
+        "201":
+          description: The pending request.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RecruiterRequest"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - recruiter
+      security:
+        - bearer: []
+  /me/recruiter-request:
+    get:
+      operationId: getRecruiterRequest
+      summary: Returns the caller's request, if there is one.
+      x-access: user
+      responses:
+        "200":
+          description: The request.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OwnRecruiterRequest"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - recruiter
       security:
         - bearer: []
   /healthz:
@@ -1056,6 +1532,131 @@ components:
           type: boolean
         acceptTerms:
           type: boolean
+    ApplicationStatus:
+      type: string
+      enum:
+        - sent
+        - viewed
+        - shortlisted
+        - rejected
+        - withdrawn
+    ApplicationInput:
+      type: object
+      required:
+        - offerId
+        - cvId
+      properties:
+        offerId:
+          type: string
+          format: uuid
+        cvId:
+          type: string
+          format: uuid
+        message:
+          type: string
+          maxLength: 1000
+    ApplicationUpdate:
+      type: object
+      required:
+        - status
+      properties:
+        status:
+          type: string
+          enum:
+            - viewed
+            - shortlisted
+            - rejected
+    Application:
+      type: object
+      required:
+        - id
+        - offerId
+        - userId
+        - cvId
+        - cvPdfUrl
+        - message
+        - status
+        - createdAt
+        - updatedAt
+        - offer
+        - applicant
+      properties:
+        id:
+          type: string
+          format: uuid
+        offerId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        cvId:
+          type: string
+          format: uuid
+        cvPdfUrl:
+          type: string
+          description: A path on the API's address.
+        message:
+          type: string
+        status:
+          $ref: "#/components/schemas/ApplicationStatus"
+        createdAt:
+          type: string
+          format: date-time
+        viewedAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+          description: The last change of status.
+        offer:
+          $ref: "#/components/schemas/ApplicationOffer"
+        applicant:
+          $ref: "#/components/schemas/Applicant"
+    ApplicationOffer:
+      type: object
+      required:
+        - title
+        - companyName
+        - city
+        - contractType
+        - state
+      properties:
+        title:
+          type: string
+        companyName:
+          type: string
+        city:
+          type: string
+        contractType:
+          $ref: "#/components/schemas/ContractType"
+        state:
+          $ref: "#/components/schemas/OfferState"
+    Applicant:
+      type: object
+      required:
+        - displayName
+        - studyLevel
+        - city
+      properties:
+        displayName:
+          type: string
+        studyLevel:
+          $ref: "#/components/schemas/StudyLevel"
+        city:
+          type: string
+    ApplicationPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Application"
+        nextCursor:
+          type: string
     CodeRequest:
       type: object
       required:
@@ -1535,6 +2136,289 @@ components:
         - reject
         - restore
         - remove
+    OfferState:
+      type: string
+      enum:
+        - pending
+        - published
+        - closed
+        - rejected
+    RemotePolicy:
+      type: string
+      enum:
+        - onSite
+        - hybrid
+        - remote
+    OfferInput:
+      type: object
+      required:
+        - title
+        - profession
+        - city
+        - contractType
+        - description
+      properties:
+        title:
+          type: string
+          minLength: 3
+          maxLength: 120
+        profession:
+          type: string
+          minLength: 2
+          maxLength: 80
+        companyName:
+          type: string
+          maxLength: 100
+          description: Defaults to the company of the caller's recruiter request, or else to the caller's name.
+        city:
+          type: string
+          minLength: 1
+          maxLength: 100
+        contractType:
+          $ref: "#/components/schemas/ContractType"
+        description:
+          type: string
+          minLength: 10
+          maxLength: 5000
+        pay:
+          type: string
+          maxLength: 80
+        duration:
+          type: string
+          maxLength: 80
+        remotePolicy:
+          $ref: "#/components/schemas/RemotePolicy"
+        startDate:
+          type: string
+          format: date
+        expiresOn:
+          type: string
+          format: date
+          description: The last Paris day for applications, within 365 days. Defaults to 60 days from today.
+    Offer:
+      type: object
+      required:
+        - id
+        - recruiterId
+        - title
+        - profession
+        - companyName
+        - city
+        - contractType
+        - description
+        - pay
+        - duration
+        - remotePolicy
+        - expiresOn
+        - state
+        - rejectionReason
+        - isImported
+        - createdAt
+        - matchedSkills
+      properties:
+        id:
+          type: string
+          format: uuid
+        recruiterId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        profession:
+          type: string
+        companyName:
+          type: string
+        city:
+          type: string
+        contractType:
+          $ref: "#/components/schemas/ContractType"
+        description:
+          type: string
+        pay:
+          type: string
+        duration:
+          type: string
+        remotePolicy:
+          $ref: "#/components/schemas/RemotePolicy"
+        startDate:
+          type: string
+          format: date
+        expiresOn:
+          type: string
+          format: date
+        state:
+          $ref: "#/components/schemas/OfferState"
+        rejectionReason:
+          type: string
+        isImported:
+          type: boolean
+          description: True if an editor imported it from a file.
+        createdAt:
+          type: string
+          format: date-time
+        publishedAt:
+          type: string
+          format: date-time
+        applicationId:
+          type: string
+          format: uuid
+          description: The caller's application to this offer.
+        matchedSkills:
+          type: array
+          description: The skills in the caller's CVs that the offer mentions.
+          items:
+            type: string
+    OfferSummary:
+      type: object
+      required:
+        - id
+        - title
+        - companyName
+        - city
+        - contractType
+        - publishedAt
+        - hasApplied
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        companyName:
+          type: string
+        city:
+          type: string
+        contractType:
+          $ref: "#/components/schemas/ContractType"
+        startDate:
+          type: string
+          format: date
+        publishedAt:
+          type: string
+          format: date-time
+        hasApplied:
+          type: boolean
+    OfferPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/OfferSummary"
+        nextCursor:
+          type: string
+        totalCount:
+          type: integer
+          description: On the first page only. 1001 stands for more than 1000.
+    OwnOffer:
+      type: object
+      required:
+        - id
+        - title
+        - companyName
+        - city
+        - contractType
+        - state
+        - rejectionReason
+        - expiresOn
+        - createdAt
+        - applicationCount
+        - newApplicationCount
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        companyName:
+          type: string
+        city:
+          type: string
+        contractType:
+          $ref: "#/components/schemas/ContractType"
+        state:
+          $ref: "#/components/schemas/OfferState"
+        rejectionReason:
+          type: string
+        expiresOn:
+          type: string
+          format: date
+        createdAt:
+          type: string
+          format: date-time
+        applicationCount:
+          type: integer
+        newApplicationCount:
+          type: integer
+          description: Applications that the recruiter has not opened.
+    OwnOfferPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/OwnOffer"
+        nextCursor:
+          type: string
+    CityList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            type: string
+    SavedSearchInput:
+      type: object
+      properties:
+        query:
+          type: string
+          maxLength: 100
+        city:
+          type: string
+          maxLength: 100
+        contractType:
+          $ref: "#/components/schemas/ContractType"
+    SavedSearchUpdate:
+      type: object
+      required:
+        - hasAlerts
+      properties:
+        hasAlerts:
+          type: boolean
+    SavedSearch:
+      type: object
+      required:
+        - id
+        - query
+        - city
+        - hasAlerts
+      properties:
+        id:
+          type: string
+          format: uuid
+        query:
+          type: string
+        city:
+          type: string
+        contractType:
+          $ref: "#/components/schemas/ContractType"
+        hasAlerts:
+          type: boolean
+    SavedSearchList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/SavedSearch"
     AttemptMode:
       type: string
       enum:
@@ -1840,6 +2724,55 @@ components:
         finishedAt:
           type: string
           format: date-time
+    RecruiterRequestState:
+      type: string
+      enum:
+        - pending
+        - approved
+        - rejected
+    RecruiterRequestInput:
+      type: object
+      required:
+        - companyName
+        - siret
+      properties:
+        companyName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        siret:
+          type: string
+          maxLength: 30
+          description: 14 digits with a valid check digit. Spaces are ignored.
+    RecruiterRequest:
+      type: object
+      required:
+        - id
+        - companyName
+        - siret
+        - state
+        - rejectionReason
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        companyName:
+          type: string
+        siret:
+          type: string
+        state:
+          $ref: "#/components/schemas/RecruiterRequestState"
+        rejectionReason:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+    OwnRecruiterRequest:
+      type: object
+      properties:
+        request:
+          $ref: "#/components/schemas/RecruiterRequest"
     Health:
       type: object
       required:
