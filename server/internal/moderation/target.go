@@ -38,5 +38,12 @@ type Target interface {
 	ApplyDecision(ctx context.Context, id uuid.UUID, decision api.ModerationDecisionType, reason string) error
 }
 
+// HideableTarget is a Target whose items are hidden once enough users report them.
+type HideableTarget interface {
+	Target
+	// ApplyReportCount stores the number of unresolved reports, and hides the item if shouldHide is true.
+	ApplyReportCount(ctx context.Context, id uuid.UUID, reportCount int, shouldHide bool) error
+}
+
 // Targets maps each type of item to its feature's implementation.
 type Targets map[api.ModerationTargetType]Target
