@@ -1,7 +1,13 @@
 package app
 
-type studyRoutes struct{}
+import "jalon.app/server/internal/study"
+
+type studyHandler = study.Handler
+
+type studyRoutes struct{ *studyHandler }
 
 func (a *App) wireStudy() studyRoutes {
-	return studyRoutes{}
+	handler := &study.Handler{DB: a.DB, Now: a.Now, Accounts: a.Accounts}
+	a.homeSections = append(a.homeSections, handler.FillHome)
+	return studyRoutes{handler}
 }

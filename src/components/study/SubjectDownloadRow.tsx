@@ -1,0 +1,84 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Download from 'lucide-react-native/icons/download';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { Schemas } from '../../services/apiTypes';
+import { describeError } from '../../services/describeError';
+import {
+  createDownloadQuery,
+  downloadSubject,
+  removeSubjectDownload,
+} from '../../services/study/downloads';
+import { confirm, IconButton, ListRow, showToast } from '../ui';
+
+interface SubjectDownloadRowProps {
+  subject: Schemas['Subject'];
+  /** Titles the row with the subject's name, for a list of subjects. */
+  showsName?: boolean;
+}
+
+export function SubjectDownloadRow({
+  subject: { id, name },
+  showsName = false,
+}: SubjectDownloadRowProps): ReactElement {
+  const { t } = useTranslation(['study', 'common']);
+  const isOnline = useIsOnline();
+  const { data: download } = useQuery(createDownloadQuery(id));
+  const { mutate: startDownload, isPending } = useMutation({
+    mutationFn: () => downloadSubject(id),
+    onError: error => showToast(describeError(error), { tone: 'danger' }),
+  });
+
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('download.removeTitle'),
+      message: t('download.removeMessage', { name }),
+      confirmLabel: t('common:actions.remove'),
+      destructive: true,
+    });
+    if (isConfirmed) {
+      removeSubjectDownload(id);
+    }
+  }
+
+  if (download) {
+    return (
+      <ListRow
+        icon={CircleCheck}
+        tint="tintCv"
+        title={showsName ? name : t('download.doneTitle')}
+        subtitle={[
+          t('counts.notes', { count: download.noteIds.length }),
+          t('counts.cards', { count: download.cardCount }),
+        ].join(' · ')}
+        actions={
+          <IconButton
+            icon={Trash}
+            variant="tonal"
+            label={t('download.remove', { name })}
+            onPress={confirmRemoval}
+          />
+        }
+      />
+    );
+  }
+  return (
+    <ListRow
+      title={showsName ? name : t('download.title')}
+      subtitle={isOnline ? t('download.subtitle') : t('common:errors.offline')}
+      actions={
+        <IconButton
+          icon={Download}
+          variant="tonal"
+          label={t('download.start', { name })}
+          loading={isPending}
+          disabled={!isOnline}
+          onPress={() => startDownload()}
+        />
+      }
+    />
+  );
+}

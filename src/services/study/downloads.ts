@@ -1,0 +1,100 @@
+import { queryOptions, skipToken } from '@tanstack/react-query';
+import { queryClient } from '../queryClient';
+import { getServerNow } from '../serverClock';
+import { flushQueryCache } from '../session';
+import {
+  bookmarksQuery,
+  createCardsQuery,
+  createNoteQuery,
+  createSubjectNotesQuery,
+  decksQuery,
+  subjectsQuery,
+} from './queries';
+import { schedulesQuery } from './scheduleCache';
+
+const PARALLEL_REQUEST_COUNT = 6;
+const REFRESH_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+
+/** A download fails, rather than pauses, when the connection drops. */
+const DOWNLOAD_OPTIONS = { networkMode: 'always', staleTime: 0 } as const;
+
+export interface SubjectDownload {
+  downloadedAtMs: number;
+  noteIds: string[];
+  deckIds: string[];
+  cardCount: number;
+}
+
+/** The record lives in the query cache with the content, so both expire together. */
+export function createDownloadQuery(subjectId: string) {
+  return queryOptions<SubjectDownload | null>({
+    queryKey: ['subjectDownloads', subjectId],
+    queryFn: skipToken,
+  });
+}
+
+/** Stores a subject's notes, sheets and cards, and the user's schedules. */
+export async function downloadSubject(subjectId: string): Promise<void> {
+  const [notes, allDecks] = await Promise.all([
+    queryClient.fetchQuery({
+      ...createSubjectNotesQuery(subjectId),
+      ...DOWNLOAD_OPTIONS,
+    }),
+    queryClient.fetchQuery({ ...decksQuery, ...DOWNLOAD_OPTIONS }),
+    queryClient.fetchQuery({ ...schedulesQuery, ...DOWNLOAD_OPTIONS }),
+    queryClient.fetchQuery({ ...bookmarksQuery, ...DOWNLOAD_OPTIONS }),
+  ]);
+  const decks = allDecks.filter(deck => deck.subjectId === subjectId);
+  const requests = [
+    ...notes.map(
+      ({ id }) =>
+        () =>
+          queryClient.fetchQuery({
+            ...createNoteQuery(id),
+            ...DOWNLOAD_OPTIONS,
+          }),
+    ),
+    ...decks.map(
+      ({ id }) =>
+        () =>
+          queryClient.fetchQuery({
+            ...createCardsQuery(id),
+            ...DOWNLOAD_OPTIONS,
+          }),
+    ),
+  ];
+  while (requests.length > 0) {
+    const batch = requests.splice(0, PARALLEL_REQUEST_COUNT);
+    await Promise.all(batch.map(sendRequest => sendRequest()));
+  }
+  queryClient.setQueryData(createDownloadQuery(subjectId).queryKey, {
+    downloadedAtMs: getServerNow(),
+    noteIds: notes.map(({ id }) => id),
+    deckIds: decks.map(({ id }) => id),
+    cardCount: decks.reduce((sum, deck) => sum + deck.cardCount, 0),
+  });
+  await flushQueryCache();
+}
+
+/** Frees a subject's notes and cards. Schedules and unsent reviews stay. */
+export function removeSubjectDownload(subjectId: string): void {
+  const { queryKey } = createDownloadQuery(subjectId);
+  const download = queryClient.getQueryData(queryKey);
+  queryClient.setQueryData(queryKey, null);
+  download?.noteIds.forEach(id =>
+    queryClient.removeQueries({ queryKey: createNoteQuery(id).queryKey }),
+  );
+  download?.deckIds.forEach(id =>
+    queryClient.removeQueries({ queryKey: createCardsQuery(id).queryKey }),
+  );
+}
+
+/** Downloads again each subject whose download is over a week old. */
+export async function refreshOldDownloads(): Promise<void> {
+  for (const { id } of queryClient.getQueryData(subjectsQuery.queryKey) ?? []) {
+    const download = queryClient.getQueryData(createDownloadQuery(id).queryKey);
+    if (download && getServerNow() - download.downloadedAtMs > REFRESH_AGE_MS) {
+      await downloadSubject(id);
+    }
+  }
+}
