@@ -18,6 +18,7 @@ const product = {
 /** Returns canned results. The outcome `refused` yields a receipt that the dev server rejects. */
 export function createFakeBilling(
   getOutcome: () => PurchaseOutcome = () => 'success',
+  getNow: () => number = Date.now,
 ): FakeBilling {
   const updates = createEventChannel<StoreTransaction>();
   const transactions: StoreTransaction[] = [];
@@ -42,7 +43,7 @@ export function createFakeBilling(
         store: 'apple',
         transactionId: `${accountToken}:${transactions.length + 1}`,
         productId: product.productId,
-        receipt: `${outcome}:${accountToken}`,
+        receipt: `${outcome}/${accountToken}/${new Date(getNow()).toISOString()}`,
       };
       if (outcome === 'success') {
         transactions.push(transaction);

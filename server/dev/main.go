@@ -74,6 +74,7 @@ func run(ctx context.Context, isEphemeral, rendersAudio bool) error {
 	dependencies := services.NewDependencies(config.PublicURL, db.name)
 	dependencies.DB = db.DB
 	dependencies.Now = clock.Now
+	dependencies.BillingStores.Apple = standin.FakeAppStore{}
 	dependencies.Logger = slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: config.LogLevel}))
 	application, err := app.New(dependencies, contract)
 	if err != nil {

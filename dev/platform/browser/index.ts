@@ -18,13 +18,14 @@ function readPurchaseOutcome(): PurchaseOutcome {
   return (outcome as PurchaseOutcome | null) ?? 'success';
 }
 
+function getNow(): number {
+  return Date.now() + Number(localStorage.getItem(CLOCK_OFFSET_KEY)) * 1000;
+}
+
 export function createBrowserPlatform(): Platform {
   return {
     apiUrl: `${window.location.origin}/api`,
-    clock: {
-      now: () =>
-        Date.now() + Number(localStorage.getItem(CLOCK_OFFSET_KEY)) * 1000,
-    },
+    clock: { now: getNow },
     secureStorage,
     keyValueStorage,
     connectivity,
@@ -37,7 +38,7 @@ export function createBrowserPlatform(): Platform {
     reminders,
     passkeys,
     locale: { getLanguageTags: () => [...navigator.languages] },
-    billing: createFakeBilling(readPurchaseOutcome),
+    billing: createFakeBilling(readPurchaseOutcome, getNow),
     PdfView,
     BarChart: SvgBarChart,
     AdSlot: PlaceholderAdSlot,

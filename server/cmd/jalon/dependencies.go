@@ -12,6 +12,7 @@ import (
 	"golang.org/x/crypto/bcrypt"
 
 	"jalon.app/server/internal/app"
+	"jalon.app/server/internal/billing"
 	"jalon.app/server/internal/config"
 	"jalon.app/server/internal/database"
 	"jalon.app/server/internal/httpapi"
@@ -47,6 +48,11 @@ func withApp(ctx context.Context, run func(*app.App, config.Server) error) error
 	if err != nil {
 		return err
 	}
+	now := func() time.Time { return time.Now().UTC() }
+	billingStores, err := billing.NewStores(settings.Billing, settings.Auth.AndroidPackage, now)
+	if err != nil {
+		return err
+	}
 	redisClient, err := jobs.NewRedisClient(settings.RedisURL)
 	if err != nil {
 		return err
@@ -62,11 +68,12 @@ func withApp(ctx context.Context, run func(*app.App, config.Server) error) error
 			RedisNamespace: "jalon",
 			Store:          objectstore.New(settings.Store),
 			Mail:           &mail.Sender{Config: settings.Mail},
-			Now:            func() time.Time { return time.Now().UTC() },
+			Now:            now,
 			Logger:         slog.New(slog.NewJSONHandler(os.Stdout, nil)),
 			Auth:           settings.Auth,
 			BcryptCost:     bcrypt.DefaultCost,
 			TrustedProxies: settings.TrustedProxies,
+			BillingStores:  billingStores,
 		}, contract)
 		if err != nil {
 			return err

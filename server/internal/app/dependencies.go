@@ -6,6 +6,7 @@ import (
 	"github.com/redis/go-redis/v9"
 
 	"jalon.app/server/internal/auth"
+	"jalon.app/server/internal/billing"
 	"jalon.app/server/internal/calendar"
 	"jalon.app/server/internal/database"
 	"jalon.app/server/internal/mail"
@@ -25,4 +26,5 @@ type Dependencies struct {
 	Auth           auth.Config
 	BcryptCost     int
 	TrustedProxies []string
+	BillingStores  billing.Stores
 }

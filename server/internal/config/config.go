@@ -7,6 +7,7 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"jalon.app/server/internal/auth"
+	"jalon.app/server/internal/billing"
 	"jalon.app/server/internal/mail"
 	"jalon.app/server/internal/objectstore"
 )
@@ -28,6 +29,7 @@ type Server struct {
 	Auth           auth.Config
 	Mail           mail.Config
 	Store          objectstore.Config
+	Billing        billing.Config
 }
 
 // LoadServer reads Server, and names every missing variable in its error.

@@ -1,4 +1,4 @@
-import { TemporaryScreen } from '../TemporaryScreen';
+import { PaywallScreen } from '../../screens/premium/PaywallScreen';
 import type { ScreenMap } from '../types';
 
 export type PremiumParamList = {
@@ -6,5 +6,5 @@ export type PremiumParamList = {
 };
 
 export const premiumScreens: ScreenMap<PremiumParamList> = {
-  Paywall: { component: TemporaryScreen, path: 'premium' },
+  Paywall: { component: PaywallScreen, path: 'premium' },
 };

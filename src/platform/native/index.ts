@@ -1,6 +1,6 @@
+import { PremiumPromotion } from '../../components/premium/PremiumPromotion';
 import type { Clock } from '../clock';
 import type { Platform } from '../platform';
-import { AdSlot } from './adSlot';
 import { readApiUrl } from './apiUrl';
 import { createAudioPlayer } from './audioPlayer';
 import { createAudioPreloader } from './audioPreloader';
@@ -41,6 +41,6 @@ export function createNativePlatform(): Platform {
     billing: createBilling(),
     PdfView,
     BarChart,
-    AdSlot,
+    AdSlot: PremiumPromotion,
   };
 }

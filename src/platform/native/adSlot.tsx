@@ -1,4 +1,0 @@
-/** Shows no ad. */
-export function AdSlot() {
-  return null;
-}
