@@ -744,6 +744,160 @@ paths:
         - home
       security:
         - bearer: []
+  /housing-listings:
+    get:
+      operationId: searchHousingListings
+      summary: Lists published listings, newest first.
+      description: Leaves out the listings of suspended users and of users whom the caller blocks.
+      x-access: user
+      parameters:
+        - name: city
+          in: query
+          description: Ignores case, accents, punctuation and the arrondissement.
+          schema:
+            type: string
+            maxLength: 80
+        - name: maxRent
+          in: query
+          description: The highest monthly rent in euros, charges included.
+          schema:
+            type: integer
+            minimum: 0
+            maximum: 100000
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: A page of listings.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HousingSearchPage"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - housing
+      security:
+        - bearer: []
+    post:
+      operationId: createHousingListing
+      summary: Creates a pending listing.
+      x-access: recruiter
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/HousingListingInput"
+            example:
+              title: Studio près du métro
+              city: Lyon 7e
+              rentEuros: 540
+              surfaceM2: 21
+              description: Studio calme au troisième étage.
+      responses:
+        "201":
+          description: Created.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HousingListing"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - housing
+      security:
+        - bearer: []
+  /housing-listings/{id}:
+    get:
+      operationId: getHousingListing
+      summary: Returns a published listing, or one in any state to its publisher and to editors.
+      x-access: user
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The listing.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HousingListing"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - housing
+      security:
+        - bearer: []
+    put:
+      operationId: updateHousingListing
+      summary: Replaces one of the caller's listings and returns it to pending.
+      x-access: recruiter
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/HousingListingInput"
+            example:
+              title: Studio près du métro
+              city: Lyon 7e
+              rentEuros: 540
+              surfaceM2: 21
+              description: Studio calme au troisième étage.
+      responses:
+        "200":
+          description: Saved.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HousingListing"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - housing
+      security:
+        - bearer: []
+  /housing-listings/{id}/close:
+    post:
+      operationId: closeHousingListing
+      summary: Closes one of the caller's listings. Its conversations stay open.
+      x-access: recruiter
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: Closed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HousingListing"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - housing
+      security:
+        - bearer: []
+  /me/housing-listings:
+    get:
+      operationId: listOwnHousingListings
+      summary: Lists the caller's listings in every state, newest first.
+      x-access: recruiter
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: A page of listings.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HousingListingPage"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - housing
+      security:
+        - bearer: []
   /media:
     post:
       operationId: uploadMedia
@@ -822,6 +976,115 @@ paths:
         - media
       security:
         - {}
+        - bearer: []
+  /messages:
+    post:
+      operationId: sendMessage
+      summary: Sends a message about a listing.
+      description: |
+        A user starts a conversation with the publisher of a published listing; either can then continue it.
+        Errors are 409 `listingUnavailable`, `recipientBlocked` or `recipientUnavailable`, and 422 `tooManyConversations`.
+      x-access: user
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MessageInput"
+            example:
+              listingId: 0194f7a2-6c1e-7b3a-9d42-5e8f1a2b3c4d
+              body: Le studio est-il libre en septembre ?
+      responses:
+        "201":
+          description: Sent.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Message"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - messaging
+      security:
+        - bearer: []
+  /conversations:
+    get:
+      operationId: listConversations
+      summary: Lists the caller's conversations by latest message, without those with users whom the caller blocks.
+      x-access: user
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: A page of the inbox.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/InboxPage"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - messaging
+      security:
+        - bearer: []
+  /conversations/{listingId}/{participantId}:
+    get:
+      operationId: getConversation
+      summary: Returns a conversation of the caller, or one that the caller can start.
+      x-access: user
+      parameters:
+        - $ref: "#/components/parameters/ListingId"
+        - $ref: "#/components/parameters/ParticipantId"
+      responses:
+        "200":
+          description: The conversation.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Conversation"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - messaging
+      security:
+        - bearer: []
+  /conversations/{listingId}/{participantId}/messages:
+    get:
+      operationId: listMessages
+      summary: Lists the messages between the caller and a participant, newest first.
+      x-access: user
+      parameters:
+        - $ref: "#/components/parameters/ListingId"
+        - $ref: "#/components/parameters/ParticipantId"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: A page of messages.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MessagePage"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - messaging
+      security:
+        - bearer: []
+  /messages/{id}/read:
+    post:
+      operationId: markMessagesRead
+      summary: Marks a received message as read, with the earlier ones of its conversation.
+      x-access: user
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: Marked, or the caller has no such message.
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - messaging
+      security:
         - bearer: []
   /reports:
     post:
@@ -1092,6 +1355,47 @@ paths:
           $ref: "#/components/responses/Problem"
       tags:
         - moderation
+      security:
+        - bearer: []
+  /notifications:
+    get:
+      operationId: listNotifications
+      summary: Lists the caller's notifications, newest first.
+      x-access: user
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: A page of notifications.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NotificationPage"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - notification
+      security:
+        - bearer: []
+  /notifications/{id}/read:
+    post:
+      operationId: markNotificationRead
+      summary: Marks a notification as read.
+      x-access: user
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: includeOlder
+          in: query
+          description: Also marks every older notification.
+          schema:
+            type: boolean
+      responses:
+        "204":
+          description: Marked, or the caller has no such notification.
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - notification
       security:
         - bearer: []
   /offers:
@@ -2027,6 +2331,21 @@ components:
       schema:
         type: string
         maxLength: 500
+    ListingId:
+      name: listingId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    ParticipantId:
+      name: participantId
+      in: path
+      required: true
+      description: The other user.
+      schema:
+        type: string
+        format: uuid
     ExamFilter:
       name: exam
       in: query
@@ -2772,6 +3091,166 @@ components:
           type: string
         contractType:
           $ref: "#/components/schemas/ContractType"
+    HousingState:
+      type: string
+      enum:
+        - pending
+        - published
+        - rejected
+        - closed
+    EnergyClass:
+      type: string
+      description: A class of the French energy performance certificate (DPE). An exempt home has none.
+      enum:
+        - A
+        - B
+        - C
+        - D
+        - E
+        - F
+        - G
+    HousingListingInput:
+      type: object
+      required:
+        - title
+        - city
+        - rentEuros
+        - surfaceM2
+        - description
+      properties:
+        title:
+          type: string
+          minLength: 5
+          maxLength: 120
+          pattern: \S
+        city:
+          type: string
+          minLength: 1
+          maxLength: 80
+          pattern: \S
+        rentEuros:
+          type: integer
+          minimum: 1
+          maximum: 10000
+          description: Monthly, charges included.
+        chargesEuros:
+          type: integer
+          minimum: 0
+          maximum: 10000
+          description: Less than `rentEuros`.
+        depositEuros:
+          type: integer
+          minimum: 0
+          maximum: 20000
+        surfaceM2:
+          type: integer
+          minimum: 1
+          maximum: 1000
+        isFurnished:
+          type: boolean
+        energyClass:
+          $ref: "#/components/schemas/EnergyClass"
+        climateClass:
+          $ref: "#/components/schemas/EnergyClass"
+        description:
+          type: string
+          minLength: 10
+          maxLength: 5000
+          pattern: \S
+        photoUrls:
+          type: array
+          description: Public images that the caller uploaded. The first is the cover.
+          maxItems: 8
+          items:
+            type: string
+            maxLength: 100
+    HousingListing:
+      type: object
+      required:
+        - id
+        - publisherId
+        - publisherName
+        - state
+        - title
+        - city
+        - rentEuros
+        - chargesEuros
+        - depositEuros
+        - surfaceM2
+        - isFurnished
+        - description
+        - photoUrls
+        - rejectionReason
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        publisherId:
+          type: string
+          format: uuid
+        publisherName:
+          type: string
+        state:
+          $ref: "#/components/schemas/HousingState"
+        title:
+          type: string
+        city:
+          type: string
+        rentEuros:
+          type: integer
+        chargesEuros:
+          type: integer
+        depositEuros:
+          type: integer
+        surfaceM2:
+          type: integer
+        isFurnished:
+          type: boolean
+        energyClass:
+          $ref: "#/components/schemas/EnergyClass"
+        climateClass:
+          $ref: "#/components/schemas/EnergyClass"
+        description:
+          type: string
+        photoUrls:
+          type: array
+          items:
+            type: string
+        rejectionReason:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        publishedAt:
+          type: string
+          format: date-time
+    HousingListingPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/HousingListing"
+        nextCursor:
+          type: string
+    HousingSearchPage:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/HousingListing"
+        nextCursor:
+          type: string
+        totalCount:
+          type: integer
+          description: 1001 stands for more than 1000.
     MediaVisibility:
       type: string
       enum:
@@ -2796,6 +3275,149 @@ components:
         byteSize:
           type: integer
           format: int64
+    MessageInput:
+      type: object
+      required:
+        - listingId
+        - body
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the server if absent.
+        listingId:
+          type: string
+          format: uuid
+        toId:
+          type: string
+          format: uuid
+          description: The listing's publisher if absent.
+        body:
+          type: string
+          minLength: 1
+          maxLength: 1000
+          pattern: \S
+    Message:
+      type: object
+      required:
+        - id
+        - listingId
+        - fromId
+        - toId
+        - body
+        - isRemoved
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        listingId:
+          type: string
+          format: uuid
+        fromId:
+          type: string
+          format: uuid
+        toId:
+          type: string
+          format: uuid
+        body:
+          type: string
+        isRemoved:
+          type: boolean
+          description: An editor removed it, and `body` is empty.
+        createdAt:
+          type: string
+          format: date-time
+        readAt:
+          type: string
+          format: date-time
+    MessagePage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Message"
+        nextCursor:
+          type: string
+    ConversationStatus:
+      type: string
+      description: |
+        `blocked`: the caller blocks the participant.
+        `unavailable`: the participant blocks the caller, is suspended or has closed their account.
+      enum:
+        - open
+        - blocked
+        - unavailable
+    ConversationListing:
+      type: object
+      required:
+        - id
+        - publisherId
+        - title
+        - city
+        - rentEuros
+        - isPublished
+      properties:
+        id:
+          type: string
+          format: uuid
+        publisherId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        city:
+          type: string
+        rentEuros:
+          type: integer
+        photoUrl:
+          type: string
+        isPublished:
+          type: boolean
+    Conversation:
+      type: object
+      required:
+        - listing
+        - participantId
+        - status
+      properties:
+        listing:
+          $ref: "#/components/schemas/ConversationListing"
+        participantId:
+          type: string
+          format: uuid
+        participantName:
+          type: string
+          description: Absent for a closed account.
+        status:
+          $ref: "#/components/schemas/ConversationStatus"
+    InboxEntry:
+      type: object
+      required:
+        - conversation
+        - lastMessage
+        - unreadCount
+      properties:
+        conversation:
+          $ref: "#/components/schemas/Conversation"
+        lastMessage:
+          $ref: "#/components/schemas/Message"
+        unreadCount:
+          type: integer
+    InboxPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/InboxEntry"
+        nextCursor:
+          type: string
     ModerationTargetType:
       type: string
       enum:
@@ -3091,6 +3713,68 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/BlockedTerm"
+    NotificationKind:
+      type: string
+      enum:
+        - reply
+        - application
+        - applicationStatus
+        - offerClosed
+        - savedSearchMatch
+        - moderationDecision
+    Notification:
+      type: object
+      required:
+        - id
+        - kind
+        - targetType
+        - targetId
+        - title
+        - outcome
+        - reason
+        - isRead
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/NotificationKind"
+        targetType:
+          type: string
+          description: "`application` or a `ModerationTargetType`."
+        targetId:
+          type: string
+          format: uuid
+        threadId:
+          type: string
+          format: uuid
+          description: The thread of a targeted post.
+        title:
+          type: string
+          description: The title of the target.
+        outcome:
+          type: string
+          description: An application's new status, an editor's decision, or empty.
+        reason:
+          type: string
+          description: The editor's reason, or empty.
+        isRead:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+    NotificationPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Notification"
+        nextCursor:
+          type: string
     OfferState:
       type: string
       enum:
