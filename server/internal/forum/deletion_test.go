@@ -1,0 +1,70 @@
+package forum_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"jalon.app/server/internal/api"
+	"jalon.app/server/internal/forum"
+	"jalon.app/server/internal/forum/forumtest"
+)
+
+func TestDeletingAThreadDeletesWhatRefersToIt(t *testing.T) {
+	t.Parallel()
+	server := forumtest.New(t)
+	thread := server.CreateThread("Réviser le TOEIC", server.Author.UploadImage(api.MediaVisibilityPublic))
+	server.ReportAsNewUsers("post", forumtest.CreatePost(server.Reader, thread, "Merci").ID, "spam")
+	server.ReportAsNewUsers("thread", thread.ID, "spam")
+
+	server.Author.Delete(forumtest.GetPath(thread)).RequireSuccess()
+
+	for _, table := range []string{"threads", "posts", "media", "reports", "moderation_entries", "notifications"} {
+		assert.Zero(t, server.CountRows(table), table)
+	}
+}
+
+func TestClosedAccountIsADeletedUserAtOnce(t *testing.T) {
+	t.Parallel()
+	server := forumtest.New(t)
+	thread := server.CreateThread("Réviser le TOEIC")
+	forumtest.CreatePost(server.Author, thread, "Je précise")
+
+	require.NoError(t, server.Accounts.Update(t.Context(), server.Author.User, map[string]any{"deletion_requested_at": server.Now()}))
+
+	for _, path := range []string{"/threads", forumtest.GetPath(thread), forumtest.GetPath(thread) + "/posts"} {
+		body := string(server.Reader.Get(path).RequireSuccess().Body)
+		assert.Contains(t, body, thread.ID.String(), path)
+		assert.NotContains(t, body, "author", path)
+	}
+}
+
+func TestPurgedUserLeavesTextWithoutImages(t *testing.T) {
+	t.Parallel()
+	server := forumtest.New(t)
+	thread := server.CreateThread("Réviser le TOEIC", server.Author.UploadImage(api.MediaVisibilityPublic))
+	server.Reader.Put("/blocks/"+server.Editor.User.ID.String(), nil).RequireSuccess()
+
+	require.NoError(t, server.Query().Delete(server.Author.User).Error)
+
+	actual := forumtest.ReloadThread(server.Reader, thread)
+	assert.Equal(t, "Je cherche une méthode.", actual.Body)
+	assert.Nil(t, actual.AuthorName)
+	assert.Empty(t, actual.ImageUrls)
+}
+
+func TestEraseUserContentDeletesOnlyThatUsersThreadsAndPosts(t *testing.T) {
+	t.Parallel()
+	server := forumtest.New(t)
+	thread := server.CreateThread("Réviser le TOEIC")
+	forumtest.CreatePost(server.Reader, thread, "À effacer")
+	forumtest.CreatePost(server.Author, thread, "À garder")
+	server.Reader.Post("/threads", server.NewThreadInput("Sujet à effacer")).RequireSuccess()
+
+	require.NoError(t, forum.EraseUserContent(t.Context(), server.ModerationQueue, server.Reader.User.ID))
+
+	assert.Equal(t, []string{"Réviser le TOEIC"}, server.ListTitles(""))
+	assert.Equal(t, 1, forumtest.ReloadThread(server.Author, thread).ReplyCount)
+	assert.Equal(t, "À garder", forumtest.ListPosts(server.Author, thread)[0].Body)
+}

@@ -1,0 +1,47 @@
+// Package forum holds the students' threads, their replies and their votes.
+package forum
+
+import (
+	"context"
+	"net/http"
+
+	"github.com/google/uuid"
+
+	"jalon.app/server/internal/account"
+	"jalon.app/server/internal/calendar"
+	"jalon.app/server/internal/database"
+	"jalon.app/server/internal/media"
+	"jalon.app/server/internal/moderation"
+	"jalon.app/server/internal/notification"
+	"jalon.app/server/internal/problem"
+	"jalon.app/server/internal/realtime"
+)
+
+var (
+	errProfileIncomplete = problem.New(http.StatusForbidden, "profileIncomplete", "the caller needs a displayName and accepted terms to post")
+	errContentRemoved    = problem.New(http.StatusConflict, "contentRemoved", "an editor removed the item, so it cannot be edited")
+)
+
+// Handler serves the forum. Every write locks the thread's row first, which keeps its counters exact.
+type Handler struct {
+	DB            *database.DB
+	Now           calendar.Clock
+	Events        *realtime.Hub
+	Media         *media.Service
+	Notifications *notification.Service
+	Queue         *moderation.Queue
+}
+
+// publishThread makes the phones that show a thread read it and its replies again.
+func (h *Handler) publishThread(ctx context.Context, threadID uuid.UUID) {
+	h.Events.PublishToSubscribers(ctx, "threads/"+threadID.String())
+}
+
+// getPostingUser returns the caller, if allowed to publish text.
+func getPostingUser(ctx context.Context) (*account.User, error) {
+	user := account.GetCaller(ctx)
+	if user.DisplayName == "" || user.TermsAcceptedAt == nil {
+		return nil, errProfileIncomplete
+	}
+	return user, nil
+}
