@@ -6,7 +6,7 @@ const (
 	bandPadding       = 20
 	headerPadding     = 8
 	capitalHeight     = 0.7 // In ems.
-	shortEntryMaxRows = 8
+	shortEntryMaxRows = 12
 )
 
 // density scales a template: 1 leaves it unchanged.

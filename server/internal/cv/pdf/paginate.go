@@ -30,10 +30,6 @@ func fitPages(document *measuredDocument, template *Template) []page {
 	}
 	best := layOutPages(-densityStepCount)
 	minPageCount := len(best)
-	if minPageCount > 2 {
-		// Tightening is worth it to save a second or third page only.
-		return layOutPages(0)
-	}
 	// The search ends on the first step that overflows, so the last step that fitted is the one before it.
 	sort.Search(2*densityStepCount, func(index int) bool {
 		pages := layOutPages(index + 1 - densityStepCount)
