@@ -3190,6 +3190,21 @@ components:
           maxItems: 50
           items:
             $ref: "#/components/schemas/CvItem"
+    CvTitle:
+      type: string
+      minLength: 1
+      maxLength: 80
+      pattern: \S
+    CvPhotoUrl:
+      type: string
+      maxLength: 100
+      description: A private image that the caller uploaded.
+    CvSections:
+      type: array
+      description: In print order, each type at most once.
+      maxItems: 5
+      items:
+        $ref: "#/components/schemas/CvSection"
     CvContent:
       type: object
       required:
@@ -3200,10 +3215,7 @@ components:
         - sections
       properties:
         title:
-          type: string
-          minLength: 1
-          maxLength: 80
-          pattern: \S
+          $ref: "#/components/schemas/CvTitle"
         templateId:
           $ref: "#/components/schemas/CvTemplateId"
         language:
@@ -3211,42 +3223,67 @@ components:
         identity:
           $ref: "#/components/schemas/CvIdentity"
         sections:
-          type: array
-          description: In print order, each type at most once.
-          maxItems: 5
-          items:
-            $ref: "#/components/schemas/CvSection"
+          $ref: "#/components/schemas/CvSections"
         photoUrl:
-          type: string
-          maxLength: 100
-          description: A private image that the caller uploaded.
+          $ref: "#/components/schemas/CvPhotoUrl"
     CvCreation:
-      allOf:
-        - $ref: "#/components/schemas/CvContent"
-        - type: object
-          properties:
-            id:
-              type: string
-              format: uuid
-            editSessionId:
-              type: string
-              format: uuid
+      type: object
+      required:
+        - title
+        - templateId
+        - language
+        - identity
+        - sections
+      properties:
+        title:
+          $ref: "#/components/schemas/CvTitle"
+        templateId:
+          $ref: "#/components/schemas/CvTemplateId"
+        language:
+          $ref: "#/components/schemas/Language"
+        identity:
+          $ref: "#/components/schemas/CvIdentity"
+        sections:
+          $ref: "#/components/schemas/CvSections"
+        photoUrl:
+          $ref: "#/components/schemas/CvPhotoUrl"
+        id:
+          type: string
+          format: uuid
+        editSessionId:
+          type: string
+          format: uuid
     CvUpdate:
-      allOf:
-        - $ref: "#/components/schemas/CvContent"
-        - type: object
-          required:
-            - baseVersion
-          properties:
-            baseVersion:
-              type: integer
-              minimum: 1
-              maximum: 2147483647
-              description: The version that the user edited.
-            editSessionId:
-              type: string
-              format: uuid
-              description: Shared by saves that each build on the previous one.
+      type: object
+      required:
+        - title
+        - templateId
+        - language
+        - identity
+        - sections
+        - baseVersion
+      properties:
+        title:
+          $ref: "#/components/schemas/CvTitle"
+        templateId:
+          $ref: "#/components/schemas/CvTemplateId"
+        language:
+          $ref: "#/components/schemas/Language"
+        identity:
+          $ref: "#/components/schemas/CvIdentity"
+        sections:
+          $ref: "#/components/schemas/CvSections"
+        photoUrl:
+          $ref: "#/components/schemas/CvPhotoUrl"
+        baseVersion:
+          type: integer
+          minimum: 1
+          maximum: 2147483647
+          description: The version that the user edited.
+        editSessionId:
+          type: string
+          format: uuid
+          description: Shared by saves that each build on the previous one.
     Cv:
       allOf:
         - $ref: "#/components/schemas/CvContent"
