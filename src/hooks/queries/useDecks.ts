@@ -18,6 +18,8 @@ export type DeckProgress = Schemas['Deck'] & {
 export interface Decks {
   query: UseQueryResult<Schemas['Deck'][]>;
   decks: DeckProgress[];
+  /** True during the first fetch, while the counts are unknown. */
+  isLoading: boolean;
   refetch(): Promise<unknown>;
 }
 
@@ -60,6 +62,7 @@ export function useDecks(): Decks {
   return {
     query,
     decks,
+    isLoading: query.isLoading || schedules.isLoading,
     refetch: () => Promise.all([query.refetch(), schedules.refetch()]),
   };
 }

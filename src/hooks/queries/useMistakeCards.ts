@@ -1,8 +1,11 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Schemas } from '../../services/apiTypes';
 import { queryClient } from '../../services/queryClient';
 import { createCardsQuery, decksQuery } from '../../services/study/queries';
-import { schedulesQuery } from '../../services/study/scheduleCache';
+import {
+  schedulesQuery,
+  setPredictedSchedule,
+} from '../../services/study/scheduleCache';
 import { writeQueue } from '../../services/writeQueue';
 import { usePendingWrites } from '../usePendingWrites';
 
@@ -12,18 +15,27 @@ export function isMistakesDeck(deck: Schemas['Deck']): boolean {
   return !deck.subjectId;
 }
 
+/** Returns the cards of "My mistakes". `query` is that of the decks until the user has this deck. */
+export function useMistakeCards(): {
+  query: UseQueryResult<unknown>;
+  cards: Card[];
+} {
+  const decks = useQuery(decksQuery);
+  const deckId = decks.data?.find(isMistakesDeck)?.id ?? '';
+  const cards = useQuery({
+    ...createCardsQuery(deckId),
+    enabled: deckId !== '',
+  });
+  return { query: deckId ? cards : decks, cards: cards.data ?? [] };
+}
+
 /** Reports whether a question is in "My mistakes", or queued to enter it. */
 export function useIsInMistakes(questionId: string): boolean {
-  const deck = useQuery(decksQuery).data?.find(isMistakesDeck);
-  const cardsQuery = createCardsQuery(deck?.id ?? '');
-  const { data: cards } = useQuery({
-    ...cardsQuery,
-    queryFn: deck ? cardsQuery.queryFn : skipToken,
-  });
+  const { cards } = useMistakeCards();
   const writes = usePendingWrites('post', '/mistake-cards');
   return (
     writes.some(({ body }) => body.questionId === questionId) ||
-    Boolean(cards?.some(card => card.sourceQuestionId === questionId))
+    cards.some(card => card.sourceQuestionId === questionId)
   );
 }
 
@@ -76,6 +88,7 @@ export async function removeMistakeCard(card: Card): Promise<void> {
     ],
     summary: card.front,
   });
+  setPredictedSchedule({ cardId: card.id, schedule: null });
   updateMistakeCards(card.deckId, cards =>
     cards.filter(({ id }) => id !== card.id),
   );

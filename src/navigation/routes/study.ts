@@ -1,16 +1,29 @@
-import { TemporaryScreen } from '../TemporaryScreen';
+import { BookmarksScreen } from '../../screens/study/BookmarksScreen';
+import { FlashcardsScreen } from '../../screens/study/FlashcardsScreen';
+import { MistakesScreen } from '../../screens/study/MistakesScreen';
+import { NoteScreen } from '../../screens/study/NoteScreen';
+import { NoteSearchScreen } from '../../screens/study/NoteSearchScreen';
+import { SubjectScreen } from '../../screens/study/SubjectScreen';
+import { SubjectsScreen } from '../../screens/study/SubjectsScreen';
+import type { StudyScope } from '../../services/study/loadStudyItems';
 import type { ScreenMap } from '../types';
 
 export type StudyParamList = {
-  Bookmarks: undefined;
+  Subject: { subjectId: string };
   Note: { noteId: string };
-  Flashcards: { deckId?: string } | undefined;
+  NoteSearch: undefined;
+  Bookmarks: undefined;
+  Flashcards: StudyScope | undefined;
+  Mistakes: undefined;
 };
 
-export const StudyTab = TemporaryScreen;
+export const StudyTab = SubjectsScreen;
 
 export const studyScreens: ScreenMap<StudyParamList> = {
-  Bookmarks: { component: TemporaryScreen, path: 'bookmarks' },
-  Note: { component: TemporaryScreen, path: 'notes/:noteId' },
-  Flashcards: { component: TemporaryScreen, path: 'flashcards/:deckId?' },
+  Subject: { component: SubjectScreen, path: 'subjects/:subjectId' },
+  Note: { component: NoteScreen, path: 'notes/:noteId' },
+  NoteSearch: { component: NoteSearchScreen },
+  Bookmarks: { component: BookmarksScreen, path: 'bookmarks' },
+  Flashcards: { component: FlashcardsScreen, path: 'flashcards/:deckId?' },
+  Mistakes: { component: MistakesScreen, path: 'mistakes' },
 };

@@ -10,7 +10,7 @@ const PREDICTION_KEY = 'predictedSchedules';
 
 interface Prediction {
   cardId: string;
-  /** `null` after the undo of a card's only review. */
+  /** `null` after the undo of a card's only review, or the removal of a private card. */
   schedule: Schedule | null;
 }
 
@@ -20,10 +20,10 @@ function findPredictions(): Query[] {
 
 /** Fetches the server's schedules, and drops the predictions of the reviews that it had already answered. */
 async function fetchSchedules(): Promise<Schedule[]> {
-  const hasUnsentReviews = writeQueue
+  const hasUnsentWrites = writeQueue
     .getState()
-    .pending.some(write => write.kind === 'review');
-  const settled = (hasUnsentReviews ? [] : findPredictions()).map(query => ({
+    .pending.some(write => write.kind === 'review' || write.kind === 'card');
+  const settled = (hasUnsentWrites ? [] : findPredictions()).map(query => ({
     query,
     updateCount: query.state.dataUpdateCount,
   }));
