@@ -7,21 +7,27 @@ import {
 import { showToast } from '../../components/ui';
 import type { StoredFile } from '../../platform';
 import { describeError } from '../../services/describeError';
-import { downloadPdf, sharePdf, type PdfSource } from '../../services/pdfFiles';
+import { sharePdf } from '../../services/pdfFiles';
+import {
+  downloadPrivateFile,
+  type PrivateFileSource,
+} from '../../services/privateFiles';
 
 /** A downloaded file's `uri` is only valid for a while, so its query is neither stored nor kept. */
-export const PDF_QUERY_OPTIONS = {
+export const FILE_QUERY_OPTIONS = {
   meta: { persist: false },
   gcTime: 0,
   staleTime: Infinity,
 } as const;
 
 /** Downloads a private PDF for `PdfPreview`. */
-export function usePdfFile(source: PdfSource): UseQueryResult<StoredFile> {
+export function usePdfFile(
+  source: PrivateFileSource,
+): UseQueryResult<StoredFile> {
   return useQuery({
-    ...PDF_QUERY_OPTIONS,
+    ...FILE_QUERY_OPTIONS,
     queryKey: ['pdfFiles', source],
-    queryFn: ({ signal }) => downloadPdf(source, signal),
+    queryFn: ({ signal }) => downloadPrivateFile(source, signal),
   });
 }
 

@@ -139,3 +139,20 @@ export function findMissingSection(
 export function isCvExportable(cv: CvContent): boolean {
   return findMissingSection(cv) === undefined;
 }
+
+/** Appends `suffix` to `title`, shortening the title to stay within its limit. */
+export function addTitleSuffix(title: string, suffix: string): string {
+  return `${Array.from(title)
+    .slice(0, MAX_TITLE_LENGTH - suffix.length - 1)
+    .join('')} ${suffix}`;
+}
+
+/** Returns `title`, numbered if one of `cvs` already has it. */
+export function findUnusedTitle(title: string, cvs: CvContent[]): string {
+  const usedTitles = new Set(cvs.map(cv => cv.title));
+  let candidate = title;
+  for (let number = 2; usedTitles.has(candidate); number += 1) {
+    candidate = `${title} ${number}`;
+  }
+  return candidate;
+}

@@ -1,7 +1,7 @@
 import type { StoredFile } from '../../platform';
 import { buildPath } from '../api';
 import { hasErrorCode } from '../apiError';
-import { downloadPdf } from '../pdfFiles';
+import { downloadPrivateFile } from '../privateFiles';
 import { flushCvSaves } from './cvWrites';
 
 export interface CvPdf extends StoredFile {
@@ -18,12 +18,12 @@ export async function downloadCvPdf(
   await flushCvSaves(cvId);
   const path = buildPath('/cvs/{id}/pdf', { id: cvId });
   try {
-    return await downloadPdf({ path, fileName }, signal);
+    return await downloadPrivateFile({ path, fileName }, signal);
   } catch (error) {
     if (!hasErrorCode(error, 'cvUnsupportedCharacters')) {
       throw error;
     }
-    const file = await downloadPdf(
+    const file = await downloadPrivateFile(
       { path: `${path}?omitUnsupportedCharacters=true`, fileName },
       signal,
     );

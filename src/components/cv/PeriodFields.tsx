@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { spacing } from '../../theme';
+import { FormCheckbox, FormDateField, FormTextField, Row, Stack } from '../ui';
+import type { ItemValues } from './itemSchema';
+
+interface PeriodFieldsProps {
+  control: Control<ItemValues>;
+  /** A degree is dated in years, and a job in months. */
+  precision: 'year' | 'month';
+}
+
+export function PeriodFields({
+  control,
+  precision,
+}: PeriodFieldsProps): ReactElement {
+  const { t } = useTranslation('cv');
+  const isCurrent = useWatch({ control, name: 'isCurrent' });
+  const bounds = isCurrent ? (['start'] as const) : (['start', 'end'] as const);
+  return (
+    <Stack gap={spacing.xxs}>
+      <Row gap={spacing.sm} align="flex-start">
+        {bounds.map(bound => (
+          <Stack key={bound} flex={1}>
+            {precision === 'year' ? (
+              <FormTextField
+                control={control}
+                name={`${bound}Date`}
+                label={t(`item.${bound}Year`)}
+                inputMode="numeric"
+              />
+            ) : (
+              <FormDateField
+                optional
+                control={control}
+                name={`${bound}Date`}
+                label={t(`item.${bound}Month`)}
+                mode="month"
+              />
+            )}
+          </Stack>
+        ))}
+      </Row>
+      <FormCheckbox
+        control={control}
+        name="isCurrent"
+        label={t('item.isCurrent')}
+      />
+    </Stack>
+  );
+}
