@@ -1,18 +1,28 @@
-import { TemporaryScreen } from '../TemporaryScreen';
+import { AttemptReviewScreen } from '../../screens/practice/AttemptReviewScreen';
+import { AttemptScreen } from '../../screens/practice/AttemptScreen';
+import { DailyLimitScreen } from '../../screens/practice/DailyLimitScreen';
+import { ExamHistoryScreen } from '../../screens/practice/ExamHistoryScreen';
+import { PracticeScreen } from '../../screens/practice/PracticeScreen';
+import { ProgressScreen } from '../../screens/practice/ProgressScreen';
+import type { Schemas } from '../../services/apiTypes';
 import type { ScreenMap } from '../types';
 
 export type PracticeParamList = {
-  Progress: undefined;
+  Progress: { exam: Schemas['Exam'] } | undefined;
+  ExamHistory: { exam: Schemas['Exam'] };
   Attempt: { attemptId: string };
-  DailyLimit: undefined;
+  AttemptReview: { attemptId: string };
+  DailyLimit: { mode: Schemas['AttemptMode'] } | undefined;
 };
 
 export type PracticeTabParams = undefined;
 
-export const PracticeTab = TemporaryScreen;
+export const PracticeTab = PracticeScreen;
 
 export const practiceScreens: ScreenMap<PracticeParamList> = {
-  Progress: { component: TemporaryScreen, path: 'progress' },
-  Attempt: { component: TemporaryScreen, path: 'attempts/:attemptId' },
-  DailyLimit: { component: TemporaryScreen },
+  Progress: { component: ProgressScreen, path: 'progress' },
+  ExamHistory: { component: ExamHistoryScreen },
+  Attempt: { component: AttemptScreen, path: 'attempts/:attemptId' },
+  AttemptReview: { component: AttemptReviewScreen },
+  DailyLimit: { component: DailyLimitScreen },
 };
