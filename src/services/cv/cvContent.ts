@@ -1,3 +1,4 @@
+import { getLanguage } from '../../i18n';
 import type { Schemas } from '../apiTypes';
 
 export type CvContent = Schemas['CvContent'];
@@ -43,7 +44,7 @@ export function createCvContent(
   return {
     title,
     templateId: 'modern',
-    language: user.language,
+    language: getLanguage(),
     identity: {
       fullName: user.displayName,
       email: user.email,
