@@ -16,6 +16,9 @@ import (
 
 var errCannotBlockSelf = problem.New(http.StatusUnprocessableEntity, "cannotBlockSelf", "id is the caller's own ID")
 
+// blockTopics are the lists that a block filters.
+var blockTopics = []string{"blocks", "threads", "conversations", "housing", "home"}
+
 type userBlock struct {
 	BlockerID uuid.UUID `gorm:"primaryKey"`
 	BlockedID uuid.UUID `gorm:"primaryKey"`
@@ -39,7 +42,7 @@ func (h *Handler) BlockUser(ctx context.Context, request api.BlockUserRequestObj
 	if err := h.DB.With(ctx).Clauses(clause.OnConflict{DoNothing: true}).Create(&block).Error; err != nil {
 		return nil, fmt.Errorf("block user %s: %w", request.ID, err)
 	}
-	h.Events.PublishToUser(ctx, block.BlockerID, "blocks", "threads", "home")
+	h.Events.PublishToUser(ctx, block.BlockerID, blockTopics...)
 	return api.BlockUser204Response{}, nil
 }
 
@@ -49,6 +52,6 @@ func (h *Handler) UnblockUser(ctx context.Context, request api.UnblockUserReques
 	if err := h.DB.With(ctx).Delete(&userBlock{}, "blocker_id = ? AND blocked_id = ?", callerID, request.ID).Error; err != nil {
 		return nil, fmt.Errorf("unblock user %s: %w", request.ID, err)
 	}
-	h.Events.PublishToUser(ctx, callerID, "blocks", "threads", "home")
+	h.Events.PublishToUser(ctx, callerID, blockTopics...)
 	return api.UnblockUser204Response{}, nil
 }

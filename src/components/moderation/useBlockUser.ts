@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
-import { describeError } from '../../services/describeError';
 import { queryClient } from '../../services/queryClient';
 import { confirm, showToast } from '../ui';
+import { showErrorToast } from './showErrorToast';
 
 /** Returns a function that asks for confirmation, blocks `user` and resolves to whether it did. */
 export function useBlockUser(): (user: {
@@ -23,7 +23,7 @@ export function useBlockUser(): (user: {
     try {
       await api.put('/blocks/{id}', { params: { id } });
     } catch (error) {
-      showToast(describeError(error), { tone: 'danger' });
+      showErrorToast(error);
       return false;
     }
     // A block filters the data of several features.
