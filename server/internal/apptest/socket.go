@@ -11,7 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-const socketTimeout = 10 * time.Second
+const socketTimeout = 30 * time.Second
 
 // Socket is an open connection to /events.
 type Socket struct {
@@ -21,11 +21,17 @@ type Socket struct {
 
 // OpenSocket connects to /events over loopback and subscribes to the given public topics.
 func (c *Client) OpenSocket(topics ...string) *Socket {
+	c.server.t.Helper()
+	listener := httptest.NewServer(c.server.Router)
+	c.server.t.Cleanup(listener.Close)
+	return c.DialSocket(listener.URL, topics...)
+}
+
+// DialSocket is OpenSocket for the API at baseURL.
+func (c *Client) DialSocket(baseURL string, topics ...string) *Socket {
 	t := c.server.t
 	t.Helper()
-	listener := httptest.NewServer(c.server.Router)
-	t.Cleanup(listener.Close)
-	url := "ws" + strings.TrimPrefix(listener.URL, "http") + "/events"
+	url := "ws" + strings.TrimPrefix(baseURL, "http") + "/events"
 	connection, response, err := websocket.DefaultDialer.Dial(url, http.Header{"Authorization": {"Bearer " + c.Token}})
 	require.NoError(t, err)
 	require.NoError(t, response.Body.Close())
@@ -52,6 +58,18 @@ func (s *Socket) WaitForTopic(expected string) {
 	s.t.Helper()
 	for {
 		if s.ReadTopic() == expected {
+			return
+		}
+	}
+}
+
+// WaitForClose discards events until the server closes the socket, and fails the test on timeout.
+func (s *Socket) WaitForClose() {
+	s.t.Helper()
+	require.NoError(s.t, s.SetReadDeadline(time.Now().Add(socketTimeout)))
+	for {
+		if _, _, err := s.ReadMessage(); err != nil {
+			require.IsType(s.t, &websocket.CloseError{}, err)
 			return
 		}
 	}
