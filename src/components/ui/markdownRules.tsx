@@ -6,6 +6,7 @@ import type {
   RenderRules,
 } from 'react-native-markdown-display';
 import { applyFrenchSpacing, i18n } from '../../i18n';
+import { resolveMediaUrl } from '../../services/media';
 import { Divider } from './Divider';
 import type { useMarkdownStyles } from './markdownStyles';
 import { RemoteImage } from './RemoteImage';
@@ -215,7 +216,7 @@ export function createMarkdownRules(
     image: (node: ASTNode) => (
       <RemoteImage
         key={node.key}
-        source={{ uri: node.attributes.src }}
+        source={{ uri: resolveMediaUrl(node.attributes.src) }}
         label={node.attributes.alt}
         resizeMode="contain"
       />
