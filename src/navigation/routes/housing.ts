@@ -1,4 +1,7 @@
-import { TemporaryScreen } from '../TemporaryScreen';
+import { ConversationScreen } from '../../screens/housing/ConversationScreen';
+import { HousingDetailScreen } from '../../screens/housing/HousingDetailScreen';
+import { HousingFormScreen } from '../../screens/housing/HousingFormScreen';
+import { InboxScreen } from '../../screens/housing/InboxScreen';
 import type { ScreenMap } from '../types';
 
 export type HousingParamList = {
@@ -9,11 +12,11 @@ export type HousingParamList = {
 };
 
 export const housingScreens: ScreenMap<HousingParamList> = {
-  HousingDetail: { component: TemporaryScreen, path: 'housing/:listingId' },
-  HousingForm: { component: TemporaryScreen },
-  Inbox: { component: TemporaryScreen, path: 'inbox' },
+  HousingDetail: { component: HousingDetailScreen, path: 'housing/:listingId' },
+  HousingForm: { component: HousingFormScreen },
+  Inbox: { component: InboxScreen, path: 'inbox' },
   Conversation: {
-    component: TemporaryScreen,
+    component: ConversationScreen,
     path: 'inbox/:listingId/:participantId',
   },
 };

@@ -1,4 +1,4 @@
-import { TemporaryScreen } from '../TemporaryScreen';
+import { NotificationsScreen } from '../../screens/notifications/NotificationsScreen';
 import type { ScreenMap } from '../types';
 
 export type NotificationsParamList = {
@@ -6,5 +6,5 @@ export type NotificationsParamList = {
 };
 
 export const notificationsScreens: ScreenMap<NotificationsParamList> = {
-  Notifications: { component: TemporaryScreen, path: 'notifications' },
+  Notifications: { component: NotificationsScreen, path: 'notifications' },
 };
