@@ -28,7 +28,7 @@ export function DecisionSheet({
       title={t(`decision.${decision}Title`)}
       subtitle={itemTitle}
       hint={t('decision.hint')}
-      submitLabel={t(`decision.${decision}`)}
+      submitLabel={t(`decision.${decision}Submit`)}
       successMessage={t('decision.done')}
       onSubmit={reason =>
         mutateAsync({ targetType, targetId, decision, reason })
