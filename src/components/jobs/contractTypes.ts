@@ -1,0 +1,7 @@
+export const CONTRACT_TYPES = [
+  'internship',
+  'apprenticeship',
+  'studentJob',
+  'fixedTerm',
+  'permanent',
+] as const;
