@@ -35,7 +35,7 @@ function createWrongCode(code: string) {
   return code === '000000' ? '111111' : '000000';
 }
 
-test('acceptance 1: a new user signs up, completes setup and sees streak 1', async ({
+test('acceptance 1: a new user signs up, completes setup, and has streak 1 and empty lists', async ({
   page,
   device,
   inbox,
@@ -50,6 +50,15 @@ test('acceptance 1: a new user signs up, completes setup and sees streak 1', asy
 
   await expect(page.getByLabel('1 day in a row')).toBeVisible();
   await expect(page.getByText('Business school · Lyon')).toBeVisible();
+  await page.getByRole('tab', { name: 'CV' }).click();
+  await expect(
+    page.getByRole('heading', { name: 'Create your first CV' }),
+  ).toBeVisible();
+  await page.getByRole('tab', { name: 'Jobs' }).click();
+  await page.getByRole('tab', { name: 'Applications' }).click();
+  await expect(
+    page.getByRole('heading', { name: 'No applications yet' }),
+  ).toBeVisible();
 });
 
 test('a passkey created at sign-up signs the user in again', async ({
