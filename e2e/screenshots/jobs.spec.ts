@@ -108,7 +108,7 @@ test('empty and failing states', async ({ page, device, accounts, t }) => {
 test('a recruiter request', async ({ page, device, accounts, t }) => {
   const account = await accounts.signUp();
   await device.open(account);
-  await getButton(page, t('home:header.openMenu')).click();
+  await getButton(page, t('home:header.menu')).click();
   await getButton(page, t('shell:drawer.becomeRecruiter')).click();
   await page
     .getByLabel(t('recruiter:request.companyName'))
@@ -128,7 +128,7 @@ test('a recruiter request', async ({ page, device, accounts, t }) => {
 
 test('the recruiter space', async ({ page, device, accounts, t }) => {
   await device.open(await accounts.signIn('recruiter'));
-  await getButton(page, t('home:header.openMenu')).click();
+  await getButton(page, t('home:header.menu')).click();
   await getButton(page, t('shell:drawer.recruiterSpace')).click();
   await expect(page.getByText(t('recruiter:state.pending'))).toBeVisible();
   await captureScreen(page, 'recruiter-offers');

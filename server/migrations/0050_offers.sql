@@ -82,6 +82,8 @@ CREATE TABLE offers (
     CHECK (state <> 'published' OR published_at IS NOT NULL)
 );
 ALTER TABLE offers ALTER search_vector SET STORAGE MAIN;
+-- Searched cities are far larger than the average one. Without this, the planner sorts a whole city to read one page.
+ALTER TABLE offers ALTER city_key SET (n_distinct = 20);
 
 -- Without fastupdate, no search has to scan a list of pending insertions.
 CREATE INDEX offers_search_index ON offers USING gin (search_vector) WITH (fastupdate = off) WHERE state = 'published';

@@ -3,7 +3,6 @@ package offer
 import (
 	"context"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -31,7 +30,7 @@ type searchRequest struct {
 
 // Search returns a page of the offers that match filter, newest first. Only the first page has a count.
 //
-// A narrow filter's matches all come from the GIN index and are then sorted. A broad filter's are frequent
+// A narrow filter's matches are all collected, counted and sorted. A broad filter's are frequent
 // enough to be read in date order. The cursor carries the first page's count, so that later pages keep its plan.
 func (s *Service) Search(ctx context.Context, userID uuid.UUID, filter Filter, cursor *pagination.Cursor) (api.OfferPage, error) {
 	request := searchRequest{Filter: filter, userID: userID, today: s.getToday(), cursor: cursor}
@@ -69,62 +68,6 @@ func (s *Service) Search(ctx context.Context, userID uuid.UUID, filter Filter, c
 		page.TotalCount = new(int(matchCount))
 	}
 	return page, nil
-}
-
-type statement struct {
-	sql    strings.Builder
-	values []any
-}
-
-func (s *statement) write(sql string, values ...any) {
-	s.sql.WriteString(sql)
-	s.values = append(s.values, values...)
-}
-
-const summaryColumns = `id, title, company_name, city, contract_type, start_date, published_at,
-	id IN (SELECT offer_id FROM applications WHERE user_id = ?)`
-
-var (
-	newestFirst = fmt.Sprintf(" ORDER BY published_at DESC, id DESC LIMIT %d", pagination.PageSize+1)
-	// The subquery hides the tsquery from the planner, which then takes the GIN index whatever the words.
-	selectMatches = fmt.Sprintf(`WITH matches AS MATERIALIZED (
-		SELECT id, published_at FROM offers
-		WHERE state = 'published' AND search_vector @@ (SELECT offer_search_query(?, ?, ?)) AND expires_on >= ?
-		LIMIT %d)`, countCap)
-)
-
-func (r searchRequest) buildNarrowQuery() *statement {
-	query := &statement{}
-	query.write(selectMatches, r.Query, r.City, string(r.ContractType), r.today)
-	query.write(" SELECT "+summaryColumns+", (SELECT count(*) FROM matches) FROM offers", r.userID)
-	query.write(" WHERE id = ANY (ARRAY(SELECT id FROM matches WHERE true")
-	r.writeCursor(query)
-	query.write(newestFirst + "))" + newestFirst)
-	return query
-}
-
-// buildBroadQuery wraps the match in coalesce, which accepts a keyword without words and keeps the planner off the GIN index.
-func (r searchRequest) buildBroadQuery() *statement {
-	query := &statement{}
-	query.write("SELECT "+summaryColumns+", 0 FROM offers WHERE state = 'published' AND expires_on >= ?", r.userID, r.today)
-	if r.Query != "" {
-		query.write(" AND coalesce(search_vector @@ (SELECT offer_keyword_query(?)), true)", r.Query)
-	}
-	if r.City != "" {
-		query.write(" AND city_key = (SELECT city_key(?))", r.City)
-	}
-	if r.ContractType != "" {
-		query.write(" AND contract_type = ?", string(r.ContractType))
-	}
-	r.writeCursor(query)
-	query.write(newestFirst)
-	return query
-}
-
-func (r searchRequest) writeCursor(query *statement) {
-	if r.cursor != nil {
-		query.write(" AND (published_at, id) < (?, ?)", r.cursor.Time, r.cursor.ID)
-	}
 }
 
 // readSummaries scans rows by hand, because GORM's reflection would cost as much as the query.

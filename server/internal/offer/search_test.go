@@ -187,6 +187,16 @@ func TestCitySuggestionsComeFromPublishedOffers(t *testing.T) {
 	}
 }
 
+func TestCitySuggestionsIncludePublishedListings(t *testing.T) {
+	f := newFixture(t)
+	listing := apptest.Decode[api.HousingListing](f.recruiter.Post("/housing-listings", apptest.Object{
+		"title": "Studio calme", "city": "Angers", "rentEuros": 420, "surfaceM2": 19, "description": "Studio calme au troisième étage.",
+	}))
+	f.NewUser(api.RoleEditor).Post("/moderation/decisions", apptest.Object{"targetType": "housing", "targetId": listing.ID, "decision": "publish"}).RequireSuccess()
+
+	assert.Equal(t, []string{"Angers"}, apptest.Decode[api.CityList](f.student.Get("/cities?query=ang")).Items)
+}
+
 func TestHomeListsTheThreeNewestOffers(t *testing.T) {
 	f := newFixture(t)
 	f.insertOffers(t, 5)

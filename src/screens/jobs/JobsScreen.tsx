@@ -2,6 +2,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HousingSegment } from '../../components/housing/HousingSegment';
+import { InboxButton } from '../../components/housing/InboxButton';
 import { ApplicationsSegment } from '../../components/jobs/ApplicationsSegment';
 import {
   EMPTY_FILTER,
@@ -27,6 +28,17 @@ export function JobsScreen({
   const segment = route.params?.segment ?? 'offers';
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [areSavedSearchesOpen, setAreSavedSearchesOpen] = useState(false);
+  const headerActions = {
+    offers: (
+      <IconButton
+        icon={Bookmark}
+        label={t('saved.title')}
+        onPress={() => setAreSavedSearchesOpen(true)}
+      />
+    ),
+    applications: null,
+    housing: <InboxButton />,
+  };
 
   return (
     <Screen
@@ -35,15 +47,7 @@ export function JobsScreen({
       header={
         <ScreenHeader
           largeTitle={t(`titles.${segment}`)}
-          right={
-            segment === 'offers' && (
-              <IconButton
-                icon={Bookmark}
-                label={t('saved.title')}
-                onPress={() => setAreSavedSearchesOpen(true)}
-              />
-            )
-          }
+          right={headerActions[segment]}
         />
       }
     >
@@ -67,9 +71,7 @@ export function JobsScreen({
           onBrowseOffers={() => navigation.setParams({ segment: 'offers' })}
         />
       )}
-      {segment === 'housing' && (
-        <HousingSegment key={route.params?.city} city={route.params?.city} />
-      )}
+      {segment === 'housing' && <HousingSegment city={route.params?.city} />}
       <SavedSearchesSheet
         visible={areSavedSearchesOpen}
         onClose={() => setAreSavedSearchesOpen(false)}
