@@ -46,27 +46,6 @@ func newContentCheckCommand() *cobra.Command {
 	}
 }
 
-func newContentImportCommand() *cobra.Command {
-	return &cobra.Command{
-		Use:   "import [DIRECTORY]",
-		Short: "Import what changed in a content directory (default ./content), all or nothing",
-		Args:  cobra.MaximumNArgs(1),
-		RunE: func(command *cobra.Command, arguments []string) error {
-			directory, err := resolveContentDirectory(arguments)
-			if err != nil {
-				return err
-			}
-			return withMedia(command.Context(), func(db *database.DB, files *media.Service) error {
-				result, err := bank.Loader{DB: db, Media: files}.Load(command.Context(), os.DirFS(directory))
-				if err != nil {
-					return err
-				}
-				return printImportResult(command.OutOrStdout(), result)
-			})
-		},
-	}
-}
-
 func newContentStatsCommand() *cobra.Command {
 	var isJSON bool
 	command := &cobra.Command{

@@ -8,7 +8,6 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
-	"github.com/lib/pq"
 	"gorm.io/gorm"
 
 	"jalon.app/server/internal/database"
@@ -83,24 +82,15 @@ func importBatch(tx *gorm.DB, batch Batch) (Result, error) {
 func (importer Importer) SetStatus(ctx context.Context, questionIDs []uuid.UUID, status Status) (Result, error) {
 	var result Result
 	err := importer.runLocked(ctx, func(tx *gorm.DB) error {
-		var questions []Question
-		if err := tx.Where("id = ANY(?) AND group_id IS NULL", pq.Array(questionIDs)).Find(&questions).Error; err != nil {
-			return fmt.Errorf("load questions: %w", err)
-		}
-		var groups []QuestionGroup
-		err := tx.Scopes(PreloadQuestions).
-			Where("id IN (SELECT group_id FROM questions WHERE id = ANY(?))", pq.Array(questionIDs)).Find(&groups).Error
+		batch, err := LoadBatch(tx, questionIDs)
 		if err != nil {
-			return fmt.Errorf("load groups: %w", err)
+			return err
 		}
-		var batch Batch
-		for _, question := range questions {
-			question.Publication = Publication{Status: status}
-			batch.Questions = append(batch.Questions, question.ToInput())
+		for index := range batch.Questions {
+			batch.Questions[index].Status = status
 		}
-		for _, group := range groups {
-			group.Publication = Publication{Status: status}
-			batch.Groups = append(batch.Groups, group.ToInput())
+		for index := range batch.Groups {
+			batch.Groups[index].Status = status
 		}
 		result, err = importBatch(tx, batch)
 		return err

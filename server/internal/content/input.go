@@ -129,3 +129,6 @@ const (
 func DeriveID(kind ItemKind, externalID string) uuid.UUID {
 	return uuid.NewSHA1(uuid.NameSpaceURL, []byte("jalon:"+string(kind)+":"+externalID))
 }
+
+// NewExternalID returns the ExternalID of an item that an editor creates without giving one.
+func NewExternalID() string { return "editor-" + uuid.NewString() }

@@ -92,7 +92,7 @@ func (v *batchValidator) checkQuestion(index int, question QuestionInput) {
 	item.checkClassification(question.Classification, question.Status)
 	item.checkMaterial(question.MaterialInput, question.Classification)
 	item.checkPrompt(question.PromptInput, question.Classification)
-	if minimum, _ := GetGroupSizeRange(question.Exam, question.Part); minimum > 0 {
+	if IsGroupedPart(question.Exam, question.Part) {
 		item.addError("part", CodeInvalid, "is %s, whose questions belong to a group", question.Part)
 	}
 }

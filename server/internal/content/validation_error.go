@@ -28,6 +28,8 @@ type ItemError struct {
 	Field   string
 	Code    ErrorCode
 	Message string
+	// Limit is the maximum length, for CodeTooLong.
+	Limit int
 }
 
 func (e ItemError) Error() string {
@@ -74,5 +76,6 @@ func (v itemValidator) checkText(field, text string, maxLength int) {
 		v.addError(field, CodeInvalid, "must be UTF-8 text without NUL")
 	} else if length := utf8.RuneCountInString(text); length > maxLength {
 		v.addError(field, CodeTooLong, "has %d characters; the limit is %d", length, maxLength)
+		(*v.errs)[len(*v.errs)-1].Limit = maxLength
 	}
 }
