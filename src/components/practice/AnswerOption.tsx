@@ -10,8 +10,9 @@ export type OptionState = 'default' | 'selected' | 'correct' | 'wrong';
 
 interface AnswerOptionProps {
   letter: string;
-  /** Empty while the option is only spoken. */
   text: string;
+  /** Hides `text` while the option is only spoken. */
+  isLetterOnly: boolean;
   state: OptionState;
   isChosen: boolean;
   /** Absent once the option can no longer be chosen. */
@@ -51,6 +52,7 @@ const STATE_COLORS: Record<
 export function AnswerOption({
   letter,
   text,
+  isLetterOnly,
   state,
   isChosen,
   onPress,
@@ -66,12 +68,15 @@ export function AnswerOption({
   return (
     <Pressable
       role="radio"
-      aria-label={[letter, text, verdict].filter(Boolean).join(', ')}
+      aria-label={[letter, !isLetterOnly && text, verdict]
+        .filter(Boolean)
+        .join(', ')}
       aria-checked={isChosen}
       disabled={!onPress}
       onPress={onPress}
       style={[
         styles.option,
+        isLetterOnly && styles.letterOnly,
         {
           backgroundColor: colors[tokens.background],
           borderColor: colors[tokens.border],
@@ -83,7 +88,9 @@ export function AnswerOption({
           {letter}
         </Text>
       </View>
-      <RichText text={text} weight="medium" style={styles.text} />
+      {!isLetterOnly && (
+        <RichText text={text} weight="medium" style={styles.text} />
+      )}
       {verdict && (
         <Row gap={2}>
           <Text variant="micro" color={tokens.border}>
@@ -118,5 +125,6 @@ const useStyles = createStyles(({ radius, spacing }) => ({
     justifyContent: 'center',
     borderRadius: radius.full,
   },
+  letterOnly: { flex: 1, minHeight: 64, justifyContent: 'center' },
   text: { flex: 1 },
 }));

@@ -50,7 +50,7 @@ function ShortcutCard({
         icon={ICONS[kind]}
         tint="accentSubtle"
         title={t(`shortcuts.${kind}`)}
-        subtitle={`${getAttemptTitle(attempt)} · ${size}`}
+        subtitle={`${getAttemptTitle(attempt)}\n${size}`}
         onPress={() =>
           navigation.navigate('Attempt', { attemptId: attempt.id })
         }

@@ -98,6 +98,7 @@ export function ClipPlayer({
             icon={RotateCcw}
             label={t('audio.replay')}
             variant="tonal"
+            disabled={status === 'loading'}
             onPress={() => {
               if (canSeek) {
                 seekTo(0);

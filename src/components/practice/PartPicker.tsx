@@ -65,16 +65,16 @@ export function PartPicker({
 
   return (
     <ListGroup dividers={false}>
-      <SegmentedControl
+      <SegmentedControl<Part>
         variant="underline"
         label={t('picker.section')}
         options={sections.map(item => ({
-          value: item,
+          value: item.parts[0],
           label: t(`sections.${item.name}`),
           icon: SECTION_ICONS[item.name],
         }))}
-        value={section}
-        onChange={({ parts }) => onChange(parts[0])}
+        value={section.parts[0]}
+        onChange={onChange}
       />
       <View role={isSelectable ? 'radiogroup' : undefined}>
         {section.parts.map(rowPart => {

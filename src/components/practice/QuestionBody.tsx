@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { ClipOptions } from '../../hooks/practice/useClipPlayback';
 import { useDownloadedUri } from '../../hooks/queries/useSetDownloads';
 import { resolveMediaUrl } from '../../services/media';
@@ -45,7 +46,6 @@ function QuestionImage({ url }: { url: string }): ReactElement {
     <RemoteImage
       source={{ uri }}
       label={t('question.image')}
-      aspectRatio={3 / 2}
       resizeMode="contain"
     />
   );
@@ -99,17 +99,18 @@ export function QuestionBody({
         role="heading"
         text={stem}
         variant={
-          stem.length > LONG_STEM_LENGTH || passage || !isPrinted
+          stem.length > LONG_STEM_LENGTH || passage || stem !== question.stem
             ? 'headline'
             : 'subtitle'
         }
       />
-      <Stack role="radiogroup" gap={10}>
+      <Stack role="radiogroup" gap={10} style={!isPrinted && styles.letters}>
         {options.map((text, index) => (
           <AnswerOption
             key={index}
             letter={OPTION_LETTERS[index]}
-            text={isPrinted ? text : ''}
+            text={text}
+            isLetterOnly={!isPrinted}
             state={getOptionState(index)}
             isChosen={index === chosenIndex}
             onPress={
@@ -128,3 +129,5 @@ export function QuestionBody({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ letters: { flexDirection: 'row' } });

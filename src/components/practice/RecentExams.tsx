@@ -20,12 +20,12 @@ export function RecentExams({ exam }: { exam: Exam }): ReactElement {
     <>
       <SectionHeader
         title={t('history.title')}
-        actionLabel={
+        actionLabel={t('common:actions.seeAll')}
+        onAction={
           items.length > RECENT_EXAM_COUNT
-            ? t('common:actions.seeAll')
+            ? () => navigation.navigate('ExamHistory', { exam })
             : undefined
         }
-        onAction={() => navigation.navigate('ExamHistory', { exam })}
       />
       <QueryBoundary
         compact

@@ -130,7 +130,7 @@ export function useClipPlayback(
 
   const durationSeconds = progress.durationSeconds || durationMs / 1000;
   return {
-    status,
+    status: status === 'idle' && !isSourceKnown ? 'loading' : status,
     needsConnection: !isOnline && !isLoaded && downloadedUri === null,
     positionSeconds:
       status === 'ended' ? durationSeconds : progress.positionSeconds,
