@@ -9,6 +9,7 @@ import (
 	"slices"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/disintegration/imaging"
 	"github.com/stretchr/testify/assert"
@@ -57,4 +58,38 @@ func TestPhotoMustBeTheCallersPrivateUpload(t *testing.T) {
 
 		student.Post("/cvs", content).RequireProblem(http.StatusUnprocessableEntity, "validationFailed")
 	}
+}
+
+func TestPhotoIsDeletedThirtyDaysAfterItsLastUse(t *testing.T) {
+	server := apptest.NewServer(t)
+	student := server.NewStudent()
+	content := newMinimalContent()
+	content.PhotoURL = new(student.UploadImage(api.MediaVisibilityPrivate))
+	student.Put(getPath(createCV(student, content)), newUpdate("Without photo", 1, nil)).RequireSuccess()
+
+	server.Clock.Advance(29 * 24 * time.Hour)
+	server.MustRunJob("cv:delete-unused-photos")
+	require.Equal(t, 1, server.CountRows("media"))
+	server.Clock.Advance(24 * time.Hour)
+	server.MustRunJob("cv:delete-unused-photos")
+
+	assert.Zero(t, server.CountRows("media"))
+}
+
+func TestDeletingACVKeepsOnlyThePhotoThatItsDuplicateUses(t *testing.T) {
+	server := apptest.NewServer(t)
+	student := server.NewStudent()
+	shared, single := newMinimalContent(), newMinimalContent()
+	shared.PhotoURL = new(student.UploadImage(api.MediaVisibilityPrivate))
+	single.PhotoURL = new(student.UploadImage(api.MediaVisibilityPrivate))
+	createCV(student, shared)
+	student.Delete(getPath(createCV(student, shared))).RequireSuccess()
+	student.Delete(getPath(createCV(student, single))).RequireSuccess()
+
+	server.Clock.Advance(30 * 24 * time.Hour)
+	server.MustRunJob("cv:delete-unused-photos")
+
+	var remainingURLs []string
+	require.NoError(t, server.Query().Raw("SELECT '/media/' || id FROM media").Scan(&remainingURLs).Error)
+	assert.Equal(t, []string{*shared.PhotoURL}, remainingURLs)
 }

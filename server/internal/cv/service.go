@@ -91,7 +91,7 @@ func (s *Service) update(ctx context.Context, cv *CV, photoURL *string, baseVers
 		return fmt.Errorf("update CV %s: %w", cv.ID, err)
 	}
 	s.Events.PublishToUser(ctx, cv.UserID, listTopic)
-	return nil
+	return s.releasePhoto(ctx, stored.PhotoID, cv.PhotoID)
 }
 
 // prepareSave validates cv and photoURL, then sets PhotoID and UpdatedAt.
@@ -111,9 +111,10 @@ func (s *Service) prepareSave(ctx context.Context, cv *CV, photoURL *string) err
 }
 
 func (s *Service) delete(ctx context.Context, userID, cvID uuid.UUID) error {
-	if err := s.DB.With(ctx).Delete(&CV{}, "id = ? AND user_id = ?", cvID, userID).Error; err != nil {
+	var deleted CV
+	if err := s.DB.With(ctx).Clauses(clause.Returning{}).Delete(&deleted, "id = ? AND user_id = ?", cvID, userID).Error; err != nil {
 		return fmt.Errorf("delete CV %s: %w", cvID, err)
 	}
 	s.Events.PublishToUser(ctx, userID, listTopic)
-	return nil
+	return s.releasePhoto(ctx, deleted.PhotoID, nil)
 }
