@@ -2,15 +2,7 @@ import type { Page } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 
 import { expect, test } from './support';
-import { TYPICAL_CV } from './support/cvs';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function openCvTab(page: Page) {
-  await page.getByRole('tab', { name: 'CV' }).click();
-}
+import { getButton, openCvTab, TYPICAL_CV } from './support/cvs';
 
 async function openCv(page: Page, title: string) {
   await openCvTab(page);

@@ -1,20 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen, expect, test } from '../support';
-import { TYPICAL_CV } from '../support/cvs';
+import { getButton, openCvTab, TYPICAL_CV } from '../support/cvs';
 
 const LIST_PATTERN = '**/api/cvs';
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 function getRow(page: Page, title: string) {
   return getButton(page, new RegExp(`^${title}`));
-}
-
-async function openCvTab(page: Page) {
-  await page.getByRole('tab', { name: 'CV' }).click();
 }
 
 test('first CV', async ({ page, device, accounts, t }) => {
@@ -121,6 +113,8 @@ test('a complete CV', async ({ page, device, accounts, t }) => {
     baseVersion: stored.version,
   });
   await device.goOnline();
-  await expect(page.getByText(TYPICAL_CV.identity.headline)).toBeVisible();
+  await expect(
+    page.getByText(TYPICAL_CV.identity.headline).filter({ visible: true }),
+  ).toBeVisible();
   await captureScreen(page, 'cv-conflict');
 });

@@ -1,3 +1,13 @@
+import type { Page } from '@playwright/test';
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function openCvTab(page: Page) {
+  await page.getByRole('tab', { name: 'CV' }).click();
+}
+
 export const TYPICAL_CV = {
   title: 'CV Stage finance',
   templateId: 'modern',

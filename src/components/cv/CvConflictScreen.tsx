@@ -6,8 +6,9 @@ import type { AppNavigation } from '../../navigation/types';
 import { addTitleSuffix, type LocalCv } from '../../services/cv/cvContent';
 import { createCv, discardConflict, saveCv } from '../../services/cv/cvWrites';
 import type { CvConflict } from '../../services/cv/localCvs';
+import { describeError } from '../../services/describeError';
 import { spacing } from '../../theme';
-import { Button, confirm, Screen, ScreenHeader, Text } from '../ui';
+import { Button, confirm, Notice, Screen, ScreenHeader, Text } from '../ui';
 import { CvVersionCard } from './CvVersionCard';
 import { reportCvError } from './reportCvError';
 
@@ -23,7 +24,8 @@ export function CvConflictScreen({
 }: CvConflictScreenProps): ReactElement {
   const { t } = useTranslation(['cv', 'common']);
   const navigation = useNavigation<AppNavigation>();
-  const { content } = conflict;
+  const { content, error } = conflict;
+  const isEditedElsewhere = ['cvConflict', 'notFound'].includes(error.code);
   const resolution = useMutation({
     mutationFn: (resolve: () => Promise<void>) => resolve(),
     onError: reportCvError,
@@ -89,6 +91,9 @@ export function CvConflictScreen({
       <Text color="textSecondary">
         {storedCv ? t('conflict.message') : t('conflict.orphanMessage')}
       </Text>
+      {!isEditedElsewhere && (
+        <Notice tone="danger" message={describeError(error, 'cv')} />
+      )}
       <CvVersionCard
         heading={t('conflict.local')}
         cv={content}

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePlatform, type StoredFile } from '../../platform';
+import { spacing } from '../../theme';
 import { QueryBoundary } from '../QueryBoundary';
 import { ErrorState, Skeleton } from '../ui';
 
@@ -61,4 +62,6 @@ export function PdfPreview({
   );
 }
 
-const styles = StyleSheet.create({ page: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  page: { flex: 1, overflow: 'hidden', marginHorizontal: spacing.md },
+});

@@ -179,3 +179,22 @@ test('an edit of a CV deleted elsewhere can be recovered', async () => {
     expect(api.getRequests('post', '/cvs')[0]?.body.title).toBe('Finance CV'),
   );
 });
+
+test('a save refused for its photo can be kept without the photo', async () => {
+  const api = createCvApi([createCvFixture({ photoUrl: '/media/1' })]).fail(
+    'put',
+    '/cvs/{id}',
+    422,
+    'validationFailed',
+    {
+      errors: [{ field: 'photoUrl', code: 'unknownMedia', detail: '' }],
+    },
+  );
+  await renderScreen('CvEditor', { params, api });
+  await pressButton('Move Education down');
+
+  await pressButton('Keep both');
+
+  await waitFor(() => expect(api.getRequests('post', '/cvs')).toHaveLength(1));
+  expect(api.getRequests('post', '/cvs')[0].body.photoUrl).toBeUndefined();
+});

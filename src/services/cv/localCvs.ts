@@ -1,5 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 import { api } from '../api';
+import { ApiError } from '../apiError';
 import {
   filterWrites,
   type FailedWrite,
@@ -17,6 +18,7 @@ export const cvListQuery = queryOptions({
 export interface CvConflict {
   cvId: string;
   content: CvContent;
+  error: ApiError;
   writes: FailedWrite[];
 }
 
@@ -65,7 +67,16 @@ export function findConflicts({
     const cv = readSavedCv(write);
     if (cv && !pending.some(unsent => readSavedCv(unsent)?.id === cv.id)) {
       const writes = [...(conflicts.get(cv.id)?.writes ?? []), write];
-      conflicts.set(cv.id, { cvId: cv.id, content: getCvContent(cv), writes });
+      const { status, problem } = write.failure;
+      const error = new ApiError(status, problem);
+      // A photo that the server has since deleted would block every way of keeping the text.
+      const isPhotoRefused = error.fieldErrors.some(
+        ({ field }) => field === 'photoUrl',
+      );
+      const content = getCvContent(
+        isPhotoRefused ? { ...cv, photoUrl: undefined } : cv,
+      );
+      conflicts.set(cv.id, { cvId: cv.id, content, error, writes });
     }
   }
   return [...conflicts.values()];
