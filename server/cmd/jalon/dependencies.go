@@ -74,6 +74,7 @@ func withApp(ctx context.Context, run func(*app.App, config.Server) error) error
 			BcryptCost:     bcrypt.DefaultCost,
 			TrustedProxies: settings.TrustedProxies,
 			BillingStores:  billingStores,
+			Operator:       settings.Operator,
 		}, contract)
 		if err != nil {
 			return err

@@ -14,6 +14,7 @@ import (
 	"jalon.app/server/internal/app"
 	"jalon.app/server/internal/auth"
 	"jalon.app/server/internal/jobs"
+	"jalon.app/server/internal/legal"
 	"jalon.app/server/internal/mail"
 	"jalon.app/server/internal/objectstore"
 )
@@ -78,6 +79,7 @@ func (s *Services) NewDependencies(publicURL, redisNamespace string) app.Depende
 		Mail:           &mail.Sender{Config: mail.Config{Address: s.Inbox.Address, From: "Jalon <no-reply@jalon.test>"}},
 		Auth:           auth.Config{PublicURL: publicURL, SessionSecret: "development-only-session-secret-0"},
 		BcryptCost:     bcrypt.MinCost,
+		Operator:       legal.Operator{Name: "Example Operator", PostalAddress: "1 Example Street", ContactEmail: "contact@jalon.test"},
 	}
 }
 

@@ -9,6 +9,7 @@ import (
 	"jalon.app/server/internal/billing"
 	"jalon.app/server/internal/calendar"
 	"jalon.app/server/internal/database"
+	"jalon.app/server/internal/legal"
 	"jalon.app/server/internal/mail"
 	"jalon.app/server/internal/objectstore"
 )
@@ -27,4 +28,5 @@ type Dependencies struct {
 	BcryptCost     int
 	TrustedProxies []string
 	BillingStores  billing.Stores
+	Operator       legal.Operator
 }

@@ -8,6 +8,7 @@ import (
 
 	"jalon.app/server/internal/auth"
 	"jalon.app/server/internal/billing"
+	"jalon.app/server/internal/legal"
 	"jalon.app/server/internal/mail"
 	"jalon.app/server/internal/objectstore"
 )
@@ -30,6 +31,7 @@ type Server struct {
 	Mail           mail.Config
 	Store          objectstore.Config
 	Billing        billing.Config
+	Operator       legal.Operator
 }
 
 // LoadServer reads Server, and names every missing variable in its error.

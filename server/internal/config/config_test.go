@@ -12,6 +12,7 @@ func setRequiredVariables(t *testing.T) {
 	for _, name := range []string{
 		"DATABASE_URL", "REDIS_URL", "PUBLIC_URL", "SESSION_SECRET", "SMTP_ADDRESS", "MAIL_FROM",
 		"S3_ENDPOINT", "S3_REGION", "S3_BUCKET", "S3_ACCESS_KEY_ID", "S3_SECRET_ACCESS_KEY",
+		"OPERATOR_NAME", "OPERATOR_POSTAL_ADDRESS", "OPERATOR_CONTACT_EMAIL",
 	} {
 		t.Setenv(name, "0123456789abcdef0123456789abcdef")
 	}
