@@ -59,6 +59,25 @@ paths:
         - account
       security:
         - bearer: []
+    delete:
+      operationId: deleteMe
+      summary: Closes the account at once. Its data is purged 28 days later.
+      x-access: user
+      parameters:
+        - name: erasePosts
+          in: query
+          description: Also erases the user's forum threads and replies, at once.
+          schema:
+            type: boolean
+      responses:
+        "204":
+          description: Closed.
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - privacy
+      security:
+        - bearer: []
   /applications:
     get:
       operationId: listApplications
@@ -1942,6 +1961,77 @@ paths:
         - housing
       security:
         - bearer: []
+  /legal/{document}:
+    get:
+      operationId: getLegalDocument
+      summary: Returns the terms of use or the privacy policy.
+      x-access: public
+      parameters:
+        - name: document
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/LegalDocumentName"
+        - $ref: "#/components/parameters/PageLanguage"
+      responses:
+        "200":
+          description: The document.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LegalDocument"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - legal
+      security: []
+  /operator:
+    get:
+      operationId: getOperator
+      summary: Returns the legal name and the contact details of whoever runs this server.
+      x-access: public
+      responses:
+        "200":
+          description: The operator.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Operator"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - legal
+      security: []
+  /terms:
+    get:
+      operationId: getTermsPage
+      summary: Serves the terms of use as a web page.
+      x-access: public
+      parameters:
+        - $ref: "#/components/parameters/PageLanguage"
+      responses:
+        "200":
+          $ref: "#/components/responses/WebPage"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - legal
+      security: []
+  /privacy:
+    get:
+      operationId: getPrivacyPage
+      summary: Serves the privacy policy as a web page.
+      x-access: public
+      parameters:
+        - $ref: "#/components/parameters/PageLanguage"
+      responses:
+        "200":
+          $ref: "#/components/responses/WebPage"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - legal
+      security: []
   /media:
     post:
       operationId: uploadMedia
@@ -2948,6 +3038,74 @@ paths:
         - practice
       security:
         - bearer: []
+  /me/export:
+    get:
+      operationId: exportMe
+      summary: Returns everything that is stored about the user.
+      x-access: user
+      x-download: true
+      responses:
+        "200":
+          description: The export.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DataExport"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - privacy
+      security:
+        - bearer: []
+  /delete-account:
+    get:
+      operationId: getDeletionPage
+      summary: Serves the public page for deleting an account without the app.
+      x-access: public
+      parameters:
+        - $ref: "#/components/parameters/PageLanguage"
+      responses:
+        "200":
+          $ref: "#/components/responses/WebPage"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - privacy
+      security: []
+    post:
+      operationId: submitDeletionPage
+      summary: Mails a code to `email`, or closes its account if the form has a valid `code`.
+      x-access: public
+      parameters:
+        - $ref: "#/components/parameters/PageLanguage"
+      requestBody:
+        required: true
+        content:
+          application/x-www-form-urlencoded:
+            schema:
+              type: object
+              properties:
+                email:
+                  type: string
+                  maxLength: 254
+                  nullable: true
+                code:
+                  type: string
+                  maxLength: 20
+                  nullable: true
+                erasePosts:
+                  type: boolean
+                  nullable: true
+            example:
+              email: ines@example.com
+      responses:
+        "200":
+          $ref: "#/components/responses/WebPage"
+        default:
+          $ref: "#/components/responses/Problem"
+      tags:
+        - privacy
+      security: []
   /recruiter-requests:
     post:
       operationId: createRecruiterRequest
@@ -3302,6 +3460,12 @@ components:
       description: The language of column names. The default is French.
       schema:
         $ref: "#/components/schemas/Language"
+    PageLanguage:
+      name: language
+      in: query
+      description: Defaults to `Accept-Language`, then to French.
+      schema:
+        $ref: "#/components/schemas/Language"
     ListingId:
       name: listingId
       in: path
@@ -3330,6 +3494,12 @@ components:
         application/problem+json:
           schema:
             $ref: "#/components/schemas/Problem"
+    WebPage:
+      description: A web page.
+      content:
+        text/html:
+          schema:
+            type: string
   schemas:
     Problem:
       type: object
@@ -4872,6 +5042,52 @@ components:
         totalCount:
           type: integer
           description: 1001 stands for more than 1000.
+    LegalDocumentName:
+      type: string
+      enum:
+        - terms
+        - privacy
+    LegalDocument:
+      type: object
+      required:
+        - title
+        - updatedOn
+        - sections
+      properties:
+        title:
+          type: string
+        updatedOn:
+          type: string
+          description: A day, as YYYY-MM-DD.
+        sections:
+          type: array
+          items:
+            $ref: "#/components/schemas/LegalSection"
+    LegalSection:
+      type: object
+      required:
+        - heading
+        - paragraphs
+      properties:
+        heading:
+          type: string
+        paragraphs:
+          type: array
+          items:
+            type: string
+    Operator:
+      type: object
+      required:
+        - name
+        - postalAddress
+        - contactEmail
+      properties:
+        name:
+          type: string
+        postalAddress:
+          type: string
+        contactEmail:
+          type: string
     MediaVisibility:
       type: string
       enum:
@@ -5984,6 +6200,22 @@ components:
         finishedAt:
           type: string
           format: date-time
+    DataExport:
+      type: object
+      required:
+        - formatVersion
+        - exportedAt
+        - records
+      properties:
+        formatVersion:
+          type: integer
+        exportedAt:
+          type: string
+          format: date-time
+        records:
+          type: object
+          description: An array of rows for each table, under the table's name.
+          additionalProperties: true
     RecruiterRequestState:
       type: string
       enum:
