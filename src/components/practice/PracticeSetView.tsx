@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useQuestionCursor } from '../../hooks/practice/useQuestionCursor';
 import { useAttemptAnswers } from '../../hooks/queries/useAttempt';
@@ -44,13 +44,20 @@ export function PracticeSetView({
   const { index, question, isLast, scrollRef } = cursor;
   const chosenIndex = answers[question.id]?.chosenIndex;
   const isRevealed = chosenIndex !== undefined;
+  const hasMoreInGroup =
+    Boolean(question.groupId) &&
+    questions[index + 1]?.groupId === question.groupId;
+  const endsWithTranscript = Boolean(question.transcript) && !hasMoreInGroup;
+  const stemOffset = useRef(0);
 
   // The feedback panel would otherwise cover the options.
   useEffect(() => {
-    if (isRevealed && !question.transcript) {
+    if (isRevealed && endsWithTranscript) {
+      scrollRef.current?.scrollTo({ y: stemOffset.current });
+    } else if (isRevealed) {
       scrollRef.current?.scrollToEnd();
     }
-  }, [isRevealed, question.transcript, scrollRef]);
+  }, [isRevealed, endsWithTranscript, scrollRef]);
 
   function chooseOption(optionIndex: number): void {
     if (!isOnline && allowance?.remainingQuestionCount === 0) {
@@ -108,12 +115,12 @@ export function PracticeSetView({
         heading={getPartHeading(question.part)}
         chosenIndex={chosenIndex}
         isRevealed={isRevealed}
-        hasMoreInGroup={
-          Boolean(question.groupId) &&
-          questions[index + 1]?.groupId === question.groupId
-        }
+        hasMoreInGroup={hasMoreInGroup}
         clip={{ autoPlay: cursor.hasAdvanced, nextUrl: cursor.nextAudioUrl }}
         onChoose={chooseOption}
+        onStemLayout={event =>
+          (stemOffset.current = event.nativeEvent.layout.y)
+        }
       />
       <BottomSheet
         visible={isDownloadOpen}

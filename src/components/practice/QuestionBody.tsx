@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 import type { ClipOptions } from '../../hooks/practice/useClipPlayback';
 import { useDownloadedUri } from '../../hooks/queries/useSetDownloads';
 import { resolveMediaUrl } from '../../services/media';
@@ -27,11 +27,12 @@ interface QuestionBodyProps {
   hasMoreInGroup?: boolean;
   clip?: Omit<ClipOptions, 'url' | 'durationMs'>;
   onChoose?: (index: number) => void;
+  onStemLayout?: (event: LayoutChangeEvent) => void;
 }
 
 const LONG_STEM_LENGTH = 110;
 
-const Passage = memo(function Passage({ text }: { text: string }) {
+const Passage = memo(function PassageCard({ text }: { text: string }) {
   return (
     <Card>
       <Markdown text={text} variant="body" />
@@ -59,6 +60,7 @@ export function QuestionBody({
   hasMoreInGroup = false,
   clip,
   onChoose,
+  onStemLayout,
 }: QuestionBodyProps): ReactElement {
   const { t } = useTranslation('practice');
   const { part, options, audioUrl, imageUrl, passage, transcript } = question;
@@ -97,6 +99,7 @@ export function QuestionBody({
       </Stack>
       <RichText
         role="heading"
+        onLayout={onStemLayout}
         text={stem}
         variant={
           stem.length > LONG_STEM_LENGTH || passage || stem !== question.stem

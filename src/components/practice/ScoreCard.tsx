@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Attempt } from '../../services/practice/attemptCache';
-import { durations, spacing } from '../../theme';
+import { durations, spacing, useTheme } from '../../theme';
 import { Badge, Card, Icon, Row, Stack, Text } from '../ui';
 
 const MAX_SECTION_SCORE = 495;
@@ -67,7 +67,7 @@ function SectionScore({
             {score}
           </Text>
           <Text variant="caption" color="onPrimarySecondary">
-            {maximum}
+            {t('result.sectionMaximum', { total: MAX_SECTION_SCORE })}
           </Text>
         </Row>
       </Card>
@@ -86,12 +86,18 @@ export function ScoreCard({
   correctCount,
 }: ScoreCardProps): ReactElement {
   const { t } = useTranslation('practice');
+  const { isDark } = useTheme();
   const { listeningScore, readingScore, scaledScore, cefrLevel } = attempt;
   const score = scaledScore ?? correctCount;
   const maximum = t('result.outOf', {
     total: scaledScore ? 2 * MAX_SECTION_SCORE : attempt.questions.length,
   });
-  const estimateBadge = <Badge tone="highlight" label={t('result.estimate')} />;
+  const estimateBadge = (
+    <Badge
+      tone={isDark ? 'neutral' : 'highlight'}
+      label={t('result.estimate')}
+    />
+  );
   return (
     <Card color="primary" gap={spacing.xs}>
       <Row justify="space-between">

@@ -19,7 +19,7 @@ export function DailyLimitScreen({
   const { t } = useTranslation('practice');
   return (
     <Screen header={<ScreenHeader onClose={navigation.goBack} />}>
-      <Stack align="center" gap={spacing.xs}>
+      <Stack align="center" gap={spacing.sm}>
         <Illustration name="dailyLimit" width={200} />
         <HighlightedTitle text={t('limit.title')} align="center" />
         <Text variant="bodySecondary" color="textSecondary" align="center">

@@ -36,6 +36,7 @@ export function PracticeScreen({
   return (
     <Screen
       gap={spacing.sm}
+      footer={<StartButton request={request} />}
       header={
         <ScreenHeader
           largeTitle={t('picker.title')}
@@ -67,7 +68,6 @@ export function PracticeScreen({
         onChangeMode={choice.setMode}
         onChangeQuestionCount={choice.setQuestionCount}
       />
-      <StartButton request={request} />
       {progress && <RedoMistakesCard progress={progress} />}
       {isOnline && readySet}
     </Screen>
