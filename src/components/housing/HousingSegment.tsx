@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import {
 } from '../../hooks/queries/useHousing';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDraft } from '../../hooks/useDraft';
+import type { TabScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { QueryBoundary } from '../QueryBoundary';
 import { EmptyState, PagedList, Stack } from '../ui';
@@ -17,6 +19,7 @@ import { ListingCard, ListingCardSkeleton } from './ListingCard';
 export function HousingSegment({ city }: { city?: string }): ReactElement {
   const { t } = useTranslation('housing');
   const user = useCurrentUser();
+  const navigation = useNavigation<TabScreenProps<'Jobs'>['navigation']>();
   const { value: filters, setValue: setFilters } = useDraft<HousingFilters>(
     'housing/filters',
     { city: user.city, maxRent: null },
@@ -24,9 +27,11 @@ export function HousingSegment({ city }: { city?: string }): ReactElement {
   const { query, items, firstPage } = useHousingSearch(filters);
   const isFiltered = filters.city !== '' || filters.maxRent !== null;
 
-  const selectCity = useEffectEvent((selectedCity: string) =>
-    setFilters({ ...filters, city: selectedCity }),
-  );
+  const selectCity = useEffectEvent((selectedCity: string) => {
+    setFilters({ ...filters, city: selectedCity });
+    // Left in the route, the city would undo the user's next choice.
+    navigation.setParams({ city: undefined });
+  });
   useEffect(() => {
     if (city !== undefined) {
       selectCity(city);

@@ -16,9 +16,8 @@ export function openNotificationTarget(
         ? navigation.navigate('Thread', { threadId })
         : navigation.navigate('Forum');
     case 'application':
-      return navigation.popTo('Tabs', {
-        screen: 'Jobs',
-        params: { segment: 'applications' },
+      return navigation.navigate('ApplicationDetail', {
+        applicationId: targetId,
       });
     case 'offer':
       if (kind === 'application') {
