@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { StudySessionControls } from '../../hooks/study/useStudySession';
 import type { AppNavigation } from '../../navigation/types';
@@ -30,6 +30,8 @@ import {
   Text,
 } from '../ui';
 import { RATING_APPEARANCE } from './ratingAppearance';
+
+const SHORT_SCREEN_HEIGHT = 820;
 
 function RatingBreakdown({
   countByRating,
@@ -120,21 +122,25 @@ export function SessionSummaryView({
   const recalledCount = total - missedItems.length;
   const hasMissed = missedItems.length > 0;
 
+  const isScreenShort = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+
+  const startAnotherButton = onStartAnother && (
+    <Button
+      small={hasMissed}
+      variant={hasMissed ? 'tonal' : 'primary'}
+      label={t('summary.startAnother')}
+      onPress={onStartAnother}
+    />
+  );
   const footer = (
     <>
-      {hasMissed && (
+      {hasMissed ? (
         <Button
           label={t('summary.redoMissed', { count: missedItems.length })}
           onPress={() => restartWith(missedItems)}
         />
-      )}
-      {onStartAnother && (
-        <Button
-          small={hasMissed}
-          variant={hasMissed ? 'tonal' : 'primary'}
-          label={t('summary.startAnother')}
-          onPress={onStartAnother}
-        />
+      ) : (
+        startAnotherButton
       )}
       <Button
         {...((hasMissed || onStartAnother) && { small: true, variant: 'text' })}
@@ -147,10 +153,7 @@ export function SessionSummaryView({
   return (
     <Screen header={header} footer={footer} gap={spacing.sm}>
       <Stack align="center" style={styles.heading}>
-        <Illustration
-          name="flashcards"
-          width={hasMissed && onStartAnother ? 180 : 230}
-        />
+        <Illustration name="flashcards" width={isScreenShort ? 120 : 200} />
         <HighlightedTitle text={t('summary.title')} align="center" />
         <Text variant="bodySecondary" color="textSecondary" align="center">
           {t(
@@ -182,6 +185,7 @@ export function SessionSummaryView({
         <RatingBreakdown countByRating={countByRating} />
       </Card>
       <NextReviewCard />
+      {hasMissed && startAnotherButton}
     </Screen>
   );
 }

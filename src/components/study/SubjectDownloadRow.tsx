@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Download from 'lucide-react-native/icons/download';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -67,6 +68,8 @@ export function SubjectDownloadRow({
   }
   return (
     <ListRow
+      icon={CloudOff}
+      tint="tintJobs"
       title={showsName ? name : t('download.title')}
       subtitle={isOnline ? t('download.subtitle') : t('common:errors.offline')}
       actions={

@@ -2,9 +2,13 @@ import type { Schemas } from '../apiTypes';
 import { queryClient } from '../queryClient';
 import { getServerTimestamp } from '../serverClock';
 import { writeQueue } from '../writeQueue';
-import { createNoteQuery, createSubjectNotesQuery } from './queries';
+import {
+  bookmarksQuery,
+  createNoteQuery,
+  createSubjectNotesQuery,
+} from './queries';
 
-/** Queues the reading position, and shows it in the note, its subject's list and Home. */
+/** Queues the reading position, and shows it in the note, its lists and Home. */
 export async function saveReadingPosition(
   { id, subjectId, subjectName, title }: Schemas['NoteSummary'],
   progress: number,
@@ -22,9 +26,14 @@ export async function saveReadingPosition(
     createNoteQuery(id).queryKey,
     note => note && { ...note, progress },
   );
-  queryClient.setQueryData(createSubjectNotesQuery(subjectId).queryKey, notes =>
-    notes?.map(note => (note.id === id ? { ...note, progress } : note)),
-  );
+  for (const { queryKey } of [
+    createSubjectNotesQuery(subjectId),
+    bookmarksQuery,
+  ]) {
+    queryClient.setQueryData(queryKey, notes =>
+      notes?.map(note => (note.id === id ? { ...note, progress } : note)),
+    );
+  }
   queryClient.setQueryData<Schemas['Home']>(['home'], home => {
     if (home && progress > 0 && progress < 1) {
       return { ...home, reading: { noteId: id, title, subjectName, progress } };
