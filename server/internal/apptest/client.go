@@ -2,6 +2,7 @@ package apptest
 
 import (
 	"bytes"
+	"context"
 	"encoding/json"
 	"image"
 	"image/png"
@@ -27,6 +28,14 @@ type Client struct {
 	server   *Server
 	header   http.Header
 	clientIP string
+	ctx      context.Context
+}
+
+// WithContext returns a copy whose requests use ctx, and so join its transaction.
+func (c *Client) WithContext(ctx context.Context) *Client {
+	clone := *c
+	clone.ctx = ctx
+	return &clone
 }
 
 // WithHeader returns a copy that also sends the given header.
@@ -96,7 +105,7 @@ func (c *Client) UploadImage(visibility api.MediaVisibility) string {
 }
 
 func (c *Client) sendContent(method, path, contentType string, content []byte) *Response {
-	request := httptest.NewRequestWithContext(c.server.t.Context(), method, path, bytes.NewReader(content))
+	request := httptest.NewRequestWithContext(c.ctx, method, path, bytes.NewReader(content))
 	if len(content) > 0 {
 		request.Header.Set("Content-Type", contentType)
 	}

@@ -95,7 +95,7 @@ func (s *Server) NewUser(role api.Role) *Client {
 	require.NoError(s.t, s.Accounts.Update(ctx, user, map[string]any{"display_name": "Inès Marchal", "city": "Lyon", "terms_accepted_at": s.Now()}))
 	token, err := s.Sessions.Create(ctx, user.ID)
 	require.NoError(s.t, err)
-	return &Client{User: user, Token: token, server: s}
+	return &Client{User: user, Token: token, server: s, ctx: s.t.Context()}
 }
 
 // NewStudent returns a signed-in client for a new free student.
@@ -114,7 +114,7 @@ func (s *Server) NewPremiumStudent() *Client {
 
 // NewClient returns a client that sends token, or an anonymous one for "".
 func (s *Server) NewClient(token string) *Client {
-	return &Client{Token: token, server: s}
+	return &Client{Token: token, server: s, ctx: s.t.Context()}
 }
 
 // Query starts a query on the test's database.

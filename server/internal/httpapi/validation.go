@@ -33,7 +33,7 @@ func validateRequest(c *gin.Context) {
 		writeError(c, err)
 		return
 	}
-	if target, err := url.QueryUnescape(c.Request.URL.RequestURI()); err != nil || !IsStorableText(target) {
+	if !isStorableWhenUnescaped(c.Request.URL.RequestURI()) {
 		writeError(c, errUnstorableText)
 		return
 	}
@@ -77,7 +77,7 @@ func limitBody(c *gin.Context, current *operation) error {
 	if err != nil {
 		return wrapReadError(err)
 	}
-	if !IsStorableText(string(body)) || hasEscapedNUL(body) {
+	if !isStorableBody(c.ContentType(), body) {
 		return errUnstorableText
 	}
 	c.Set(requestBodyKey, body)
@@ -90,9 +90,17 @@ func IsStorableText(text string) bool {
 	return utf8.ValidString(text) && !strings.ContainsRune(text, 0)
 }
 
-func hasEscapedNUL(jsonBody []byte) bool {
-	withoutEscapedBackslashes := bytes.ReplaceAll(jsonBody, []byte(`\\`), nil)
-	return bytes.Contains(withoutEscapedBackslashes, []byte(`\u0000`))
+func isStorableWhenUnescaped(percentEncoded string) bool {
+	text, err := url.QueryUnescape(percentEncoded)
+	return err == nil && IsStorableText(text)
+}
+
+func isStorableBody(contentType string, body []byte) bool {
+	if contentType == gin.MIMEPOSTForm {
+		return isStorableWhenUnescaped(string(body))
+	}
+	withoutEscapedBackslashes := bytes.ReplaceAll(body, []byte(`\\`), nil)
+	return IsStorableText(string(body)) && !bytes.Contains(withoutEscapedBackslashes, []byte(`\u0000`))
 }
 
 // listFieldErrors flattens the validator's error tree. parameterName is "" inside a body.
