@@ -18,7 +18,8 @@ type userCommand struct {
 }
 
 // newControlRouter serves the inbox, and the routes with which end-to-end tests arrange the server.
-func newControlRouter(application *app.App, services *standin.Services, clock *standin.OffsetClock) http.Handler {
+// secondInstance shares only PostgreSQL, Redis and the store with application, so its events have to cross Redis.
+func newControlRouter(application, secondInstance *app.App, services *standin.Services, clock *standin.OffsetClock) http.Handler {
 	router := gin.New()
 	router.GET("/messages", func(c *gin.Context) {
 		c.JSON(http.StatusOK, services.Inbox.ListMessages(c.Query("to")))
@@ -37,6 +38,7 @@ func newControlRouter(application *app.App, services *standin.Services, clock *s
 	router.POST("/jobs", handleCommand(func(c *gin.Context, body struct{ Name string }) error {
 		return application.RunJob(c.Request.Context(), body.Name)
 	}))
+	router.Any("/second-instance/*path", gin.WrapH(http.StripPrefix("/second-instance", secondInstance.Router)))
 	return router
 }
 

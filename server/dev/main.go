@@ -86,13 +86,17 @@ func run(ctx context.Context, isEphemeral, rendersAudio bool) error {
 	if rendersAudio {
 		return renderAudio(ctx, application)
 	}
+	secondInstance, err := app.New(dependencies, contract)
+	if err != nil {
+		return err
+	}
 	fmt.Printf("API: http://%s\nInbox: http://%s/messages\n", config.HTTPAddress, config.InboxAddress)
 
 	group, ctx := errgroup.WithContext(ctx)
 	application.Events.Start(ctx)
 	group.Go(func() error { return application.RunWorker(ctx) })
 	group.Go(func() error {
-		return serve(ctx, "INBOX_ADDRESS", config.InboxAddress, newControlRouter(application, services, clock))
+		return serve(ctx, "INBOX_ADDRESS", config.InboxAddress, newControlRouter(application, secondInstance, services, clock))
 	})
 	group.Go(func() error {
 		return serve(ctx, "HTTP_ADDRESS", config.HTTPAddress, allowBrowserSockets(application.Router))
