@@ -90,7 +90,6 @@ test('housing search and conversation', async ({
     t('housing:errors.recipientBlocked'),
     'conversation-blocked',
   );
-  await publisher.api.post(`/housing-listings/${listingId}/close`);
   await device.restart();
   await openDrawerItem(page, t, t('shell:drawer.messages'));
   await captureWithText(
@@ -188,4 +187,29 @@ test('notifications', async ({ page, device, accounts, t }) => {
   await device.open(await accounts.signUp());
   await pressButton(page, /^Notifications/);
   await captureWithText(page, 'Assistant audit financier', 'notifications');
+});
+
+test('a closed listing', async ({ page, device, accounts, t }) => {
+  const publisher = await signUpPublisher(accounts);
+  const city = 'Cahors';
+  const listingId = await publishListing(accounts, publisher, { city });
+  await device.open(await accounts.signUp({ city }));
+  await openDrawerItem(page, t, t('shell:drawer.housing'));
+  await expect(page.getByText(TYPICAL_LISTING.title)).toBeVisible();
+  await publisher.api.post(`/housing-listings/${listingId}/close`);
+  await page.getByText(TYPICAL_LISTING.title).click();
+  await captureWithText(
+    page,
+    t('housing:errors.listingUnavailable'),
+    'housing-unavailable',
+  );
+
+  await device.open(publisher);
+  await openOwnListings(page, t);
+  await page.getByText(TYPICAL_LISTING.title).click();
+  await captureWithText(
+    page,
+    t('housing:detail.deposit'),
+    'housing-detail-own',
+  );
 });

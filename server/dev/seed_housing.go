@@ -100,14 +100,18 @@ func seedConversations(ctx context.Context, application *app.App, logins testLog
 		listing  housing.Listing
 		from, to *account.User
 		age      time.Duration
+		isRead   bool
 		body     string
 	}{
-		{listings[0], logins.student, logins.recruiter, 26 * time.Hour, "Bonjour, je commence un stage à Gerland en février. Le studio est-il toujours disponible ?"},
-		{listings[0], logins.recruiter, logins.student, 2 * time.Hour, "Bonjour Inès, oui. Je fais visiter jeudi à 18 h et samedi matin : quel créneau vous convient ?"},
-		{listings[1], logins.premium, logins.recruiter, 40 * time.Minute, "Bonjour, la chambre peut-elle se louer pour six mois seulement ?"},
+		{listings[0], logins.student, logins.recruiter, 26 * time.Hour, true, "Bonjour, je commence un stage à Gerland en février. Le studio est-il toujours disponible ?"},
+		{listings[0], logins.recruiter, logins.student, 2 * time.Hour, false, "Bonjour Inès, oui. Je fais visiter jeudi à 18 h et samedi matin : quel créneau vous convient ?"},
+		{listings[1], logins.premium, logins.recruiter, 40 * time.Minute, false, "Bonjour, la chambre peut-elle se louer pour six mois seulement ?"},
 	} {
 		messages := messaging.Handler{DB: application.DB, Events: application.Events, Now: func() time.Time { return application.Now().Add(-demo.age) }}
 		message := messaging.Message{ID: database.NewID(), ListingID: demo.listing.ID, FromID: demo.from.ID, ToID: demo.to.ID, Body: demo.body}
+		if demo.isRead {
+			message.ReadAt = new(messages.Now())
+		}
 		if err := messages.Deliver(ctx, &message); err != nil {
 			return err
 		}

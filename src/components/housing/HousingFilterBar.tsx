@@ -9,7 +9,7 @@ import { CityPickerSheet } from '../jobs/CityPickerSheet';
 import { BottomSheet, Chip, ChipGroup, Row, Text } from '../ui';
 
 const MAX_RENTS = [
-  300, 350, 400, 450, 500, 550, 600, 650, 700, 800, 900, 1000, 1200, 1500,
+  350, 400, 450, 500, 550, 600, 650, 700, 800, 900, 1000, 1200, 1500,
 ];
 const MAX_EXACT_COUNT = 1000;
 
