@@ -23,6 +23,7 @@ test('a student searches and applies', async ({
   await captureScreen(page, 'jobs-city');
 
   await page.getByRole('radio', { name: 'Lyon', exact: true }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await page
     .getByRole('checkbox', { name: t('contractType.internship') })
     .click();
@@ -80,6 +81,7 @@ test('empty and failing states', async ({ page, device, accounts, t }) => {
   await expect(getButton(page, t('jobs:search.saved'))).toBeVisible();
   await captureScreen(page, 'jobs-no-match');
 
+  await expect(page.getByText(t('jobs:search.savedToast'))).toBeHidden();
   await getButton(page, t('jobs:saved.title')).click();
   await captureScreen(page, 'jobs-saved-searches');
 
@@ -153,6 +155,6 @@ test('the recruiter space', async ({ page, device, accounts, t }) => {
   await captureScreen(page, 'recruiter-applicant');
 
   await getButton(page, new RegExp(t('jobs:application.openCv'))).click();
-  await expect(page.locator('canvas')).toBeVisible();
+  await expect(page.getByTestId('pdf-page')).toBeVisible();
   await captureScreen(page, 'recruiter-applicant-pdf');
 });

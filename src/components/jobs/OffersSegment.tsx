@@ -1,12 +1,14 @@
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { FlatList } from 'react-native';
 import {
   useOfferSearch,
   type OfferFilter,
 } from '../../hooks/queries/useOffers';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import type { Schemas } from '../../services/apiTypes';
 import { spacing } from '../../theme';
 import { EmptyState, Stack } from '../ui';
 import { OfferCard } from './OfferCard';
@@ -33,9 +35,15 @@ export function OffersSegment({
   const isFiltered = Boolean(
     searchedFilter.query || filter.city || filter.contractType,
   );
+  const listRef = useRef<FlatList<Schemas['OfferSummary']>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter]);
 
   return (
     <PagedQueryList
+      ref={listRef}
       list={search}
       renderItem={offer => <OfferCard offer={offer} />}
       header={

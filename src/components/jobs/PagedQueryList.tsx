@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
+import type { FlatList } from 'react-native';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import type { Page } from '../../services/apiTypes';
 import { QueryBoundary } from '../QueryBoundary';
@@ -10,6 +11,7 @@ interface PagedQueryListProps<Item> {
   emptyState: ReactElement;
   /** Scrolls with the items, and stays mounted in every state. */
   header?: ReactElement;
+  ref?: Ref<FlatList<Item>>;
 }
 
 /** A list of cards with its loading, offline, error and empty states. */
@@ -18,9 +20,11 @@ export function PagedQueryList<Item extends { id: string }>({
   renderItem,
   emptyState,
   header,
+  ref,
 }: PagedQueryListProps<Item>): ReactElement {
   return (
     <PagedList
+      ref={ref}
       data={list.items}
       keyExtractor={item => item.id}
       renderItem={({ item }) => renderItem(item)}

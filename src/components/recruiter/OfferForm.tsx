@@ -77,7 +77,11 @@ export function OfferForm({ header, offer }: OfferFormProps): ReactElement {
         <Notice tone="info" message={t('form.publishedNotice')} />
       )}
       {offer.rejectionReason ? (
-        <Notice title={t('offer.reason')} message={offer.rejectionReason} />
+        <Notice
+          tone="danger"
+          title={t('offer.reason')}
+          message={offer.rejectionReason}
+        />
       ) : null}
       <SectionHeader title={t('form.roleSection')} />
       <FormTextField control={control} name="title" label={t('form.title')} />

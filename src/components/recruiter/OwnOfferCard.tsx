@@ -67,6 +67,7 @@ export function OwnOfferCard({
       </Row>
       {state === 'rejected' && (
         <Notice
+          tone="neutral"
           title={t('offer.reason')}
           message={offer.rejectionReason || t('offer.noReason')}
           actionLabel={t('offer.edit')}

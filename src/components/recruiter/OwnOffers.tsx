@@ -92,6 +92,7 @@ export function OwnOffers(): ReactElement {
       {openEmptyForm && offers.items.length > 0 && (
         <Button
           small
+          variant="outline"
           icon={Plus}
           label={t('space.createOffer')}
           onPress={openEmptyForm}

@@ -57,7 +57,9 @@ export function JobsScreen({
           label: t(`segments.${value}`),
         }))}
         value={segment}
-        onChange={value => navigation.setParams({ segment: value })}
+        onChange={value =>
+          navigation.setParams({ segment: value, city: undefined })
+        }
       />
       {segment === 'offers' && (
         <OffersSegment
