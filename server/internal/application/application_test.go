@@ -221,10 +221,22 @@ func TestAClosedAccountsApplicationsAreHidden(t *testing.T) {
 	f := newFixture(t)
 	path := f.sendApplication()
 
-	require.NoError(t, f.Accounts.Update(t.Context(), f.student.User, map[string]any{"deletion_requested_at": f.Now()}))
+	f.student.Delete("/me").RequireSuccess()
 
 	assert.Empty(t, f.listApplicants())
 	f.recruiter.Get(path+"/pdf").RequireProblem(http.StatusNotFound, "notFound")
+}
+
+func TestASuspendedRecruitersOffersAreHidden(t *testing.T) {
+	f := newFixture(t)
+
+	require.NoError(t, f.Accounts.Update(t.Context(), f.recruiter.User, map[string]any{"suspended_at": f.Now()}))
+
+	assert.Empty(t, apptest.Decode[api.OfferPage](f.student.Get("/offers")).Items)
+	assert.Empty(t, apptest.Decode[api.OfferPage](f.student.Get("/offers?query=finance")).Items)
+	assert.Empty(t, apptest.Decode[api.Home](f.student.Get("/home")).NewestOffers)
+	f.student.Get(f.offerPath).RequireProblem(http.StatusNotFound, "notFound")
+	f.student.Post("/applications", f.input).RequireProblem(http.StatusNotFound, "notFound")
 }
 
 func TestTheImportingEditorSeesTheApplicants(t *testing.T) {
@@ -238,4 +250,15 @@ func TestTheImportingEditorSeesTheApplicants(t *testing.T) {
 	f.sendApplication()
 
 	assert.Len(t, f.listApplicants(), 1)
+}
+
+func TestClosingARecruitersAccountHidesTheOffersAndTellsTheApplicants(t *testing.T) {
+	f := newFixture(t)
+	f.sendApplication()
+
+	f.recruiter.Delete("/me").RequireSuccess()
+
+	assert.Empty(t, apptest.Decode[api.OfferPage](f.student.Get("/offers")).Items)
+	f.student.Get(f.offerPath).RequireProblem(http.StatusNotFound, "notFound")
+	assert.Equal(t, []string{"offerClosed"}, f.listNotifications(f.student))
 }

@@ -44,7 +44,7 @@ func (s *Service) Apply(ctx context.Context, userID uuid.UUID, input api.Applica
 	// The shared lock makes a parallel closing wait, so that it notifies this applicant too.
 	var target offer.Offer
 	err := s.DB.With(ctx).Clauses(clause.Locking{Strength: clause.LockingStrengthShare}).
-		Select("id", "recruiter_id", "title", "state", "expires_on").Take(&target, "id = ?", input.OfferID).Error
+		Select("id", "recruiter_id", "title", "state", "expires_on").Where(offer.HasActiveOwner).Take(&target, "id = ?", input.OfferID).Error
 	if err != nil {
 		return Detail{}, fmt.Errorf("load offer %s: %w", input.OfferID, err)
 	}

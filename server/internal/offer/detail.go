@@ -17,16 +17,19 @@ func (h *Handler) GetOffer(ctx context.Context, request api.GetOfferRequestObjec
 	caller := account.GetCaller(ctx)
 	var row struct {
 		Offer
-		ApplicationID *uuid.UUID
+		ApplicationID  *uuid.UUID
+		HasActiveOwner bool
 	}
 	err := h.Offers.DB.With(ctx).Raw(`
-		SELECT offers.*, (SELECT id FROM applications WHERE user_id = ? AND offer_id = offers.id) AS application_id
+		SELECT offers.*, suspended_at IS NULL AS has_active_owner,
+			(SELECT id FROM applications WHERE user_id = ? AND offer_id = offers.id) AS application_id
 		FROM offers JOIN users ON users.id = recruiter_id
 		WHERE offers.id = ? AND deletion_requested_at IS NULL`, caller.ID, request.ID).Take(&row).Error
 	if err != nil {
 		return nil, fmt.Errorf("load offer %s: %w", request.ID, err)
 	}
-	if !row.isPublic() && row.RecruiterID != caller.ID && caller.Role != api.RoleEditor {
+	isVisible := row.isPublic() && row.HasActiveOwner
+	if !isVisible && row.RecruiterID != caller.ID && caller.Role != api.RoleEditor {
 		return nil, problem.ErrNotFound
 	}
 	view := row.toAPI(h.Offers.getToday())

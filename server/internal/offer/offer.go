@@ -15,6 +15,12 @@ import (
 // ErrClosed refuses a change or an application to a closed or expired offer.
 var ErrClosed = problem.New(http.StatusConflict, "offerClosed", "the offer is closed")
 
+// HasActiveOwner is the SQL condition that hides the offers of a suspended account for as long as it is suspended.
+const HasActiveOwner = "recruiter_id NOT IN (SELECT id FROM users WHERE suspended_at IS NOT NULL)"
+
+// isListed is the SQL condition of an offer that students can find. Its parameter is today's date.
+const isListed = "state = 'published' AND expires_on >= ? AND " + HasActiveOwner
+
 // Fields are the columns that an offer's owner writes.
 type Fields struct {
 	Title        string

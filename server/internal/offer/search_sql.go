@@ -56,13 +56,13 @@ func (r searchRequest) buildBroadQuery() *statement {
 }
 
 func (r searchRequest) writeTextIndexScan(query *statement) {
-	query.write(" FROM offers WHERE state = 'published' AND expires_on >= ?", r.today)
+	query.write(" FROM offers WHERE "+isListed, r.today)
 	query.write(" AND search_vector @@ (SELECT offer_search_query(?, ?, ?))", r.Query, r.City, string(r.ContractType))
 	query.write(fmt.Sprintf(" LIMIT %d", countCap))
 }
 
 func (r searchRequest) writeDateIndexScan(query *statement) {
-	query.write(" FROM offers WHERE state = 'published' AND expires_on >= ?", r.today)
+	query.write(" FROM offers WHERE "+isListed, r.today)
 	if r.Query != "" {
 		// coalesce accepts a keyword without words, and keeps the planner off the GIN index.
 		query.write(" AND coalesce(search_vector @@ (SELECT offer_keyword_query(?)), true)", r.Query)
