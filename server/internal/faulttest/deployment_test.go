@@ -70,8 +70,8 @@ func startDeployment(t *testing.T, binaryPath string, instanceCount int) *deploy
 		"S3_ACCESS_KEY_ID=" + storeConfig.AccessKeyID,
 		"S3_SECRET_ACCESS_KEY=" + storeConfig.SecretAccessKey,
 		"OPERATOR_NAME=Example",
-		"OPERATOR_ADDRESS=1 rue Exemple, Lyon",
-		"CONTACT_EMAIL=contact@example.com",
+		"OPERATOR_POSTAL_ADDRESS=1 rue Exemple, Lyon",
+		"OPERATOR_CONTACT_EMAIL=contact@example.com",
 	}
 	for range instanceCount {
 		added := &instance{proxy: startProxy(t, ""), binaryPath: binaryPath, environment: environment}
