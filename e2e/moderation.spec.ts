@@ -62,14 +62,15 @@ test('a suspended user is refused until an editor reinstates them', async ({
   t,
 }) => {
   const forum = new ForumPage(page, t);
-  const author = await accounts.signUp({ displayName: 'Hugo Zeller' });
+  const name = `Hugo${Date.now()}`;
+  const author = await accounts.signUp({ displayName: name });
   const thread = await createThread(author, createUniqueTitle('Insultes'));
   await reportAsNewUsers(accounts, thread.id, ['harassment']);
   await device.open(await accounts.signIn('editor'));
   await forum.openFromDrawer('moderation');
 
   await page.getByText(thread.title).click();
-  await forum.press('moderation:suspension.action', { name: 'Hugo Z.' });
+  await forum.press('moderation:suspension.action', { name });
   await forum.fill('moderation:decision.reason', 'Insultes répétées');
   await forum.press('moderation:suspension.confirm');
   await expect(
@@ -79,8 +80,8 @@ test('a suspended user is refused until an editor reinstates them', async ({
 
   await forum.press('moderation:queue.tools');
   await forum.press('moderation:suspended.menu');
-  await forum.press('moderation:suspended.actionFor', { name: 'Hugo Z.' });
-  await expect(page.getByText('Hugo Z.', { exact: true })).toHaveCount(0);
+  await forum.press('moderation:suspended.actionFor', { name });
+  await expect(page.getByText(name, { exact: true })).toHaveCount(0);
   expect((await accounts.signInWithCode(author.user.email)).user.id).toBe(
     author.user.id,
   );

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../services/apiTypes';
 import { isPost, type Contribution } from '../../services/forum/writes';
 import { DecisionSheet } from '../moderation/DecisionSheet';
+import { formatByline } from '../moderation/formatByline';
 import { ReportSheet } from '../moderation/ReportSheet';
 import { SuspensionSheet } from '../moderation/SuspensionSheet';
 import { ActionSheet } from '../ui';
@@ -27,14 +27,10 @@ export function ContributionSheets({
   sheetName,
   onSheetChange,
 }: ContributionSheetsProps): ReactElement {
-  const { t } = useTranslation(['forum', 'moderation', 'common']);
   const actions = useContributionActions(thread, target, onSheetChange);
   const targetType = isPost(target) ? 'post' : 'thread';
   const author = getAuthor(target);
-  const title = t('moderation:queue.byline', {
-    type: t(`moderation:type.${targetType}`),
-    name: author?.name ?? t('common:deletedUser'),
-  });
+  const title = formatByline(targetType, author?.name);
 
   function getSheetProps(name: ContributionSheetName): {
     visible: boolean;

@@ -37,6 +37,7 @@ export function ReplyComposer({
         hideLabel
         multiline
         minLineCount={1}
+        numberOfLines={draft.value ? undefined : 1}
         variant="pill"
         label={t('reply.label')}
         placeholder={t('reply.placeholder')}

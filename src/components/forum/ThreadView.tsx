@@ -49,6 +49,7 @@ export function ThreadView({
   const navigation = useNavigation();
   const user = useCurrentUser();
   const listRef = useRef<FlatList<Schemas['Post']>>(null);
+  const viewportHeight = useRef(0);
   const isFollowingEnd = useRef(false);
   const [menuTarget, setMenuTarget] = useState<Contribution>();
   const [sheetName, setSheetName] = useState<ContributionSheetName | null>(
@@ -82,9 +83,12 @@ export function ThreadView({
   }
 
   /** Reaching the end loads the next page, so following it leads to the reply just sent. */
-  function followEnd(): void {
+  function followEnd(_width: number, height: number): void {
     if (isFollowingEnd.current) {
-      listRef.current?.scrollToEnd();
+      listRef.current?.scrollToOffset({
+        offset: Math.max(0, height - viewportHeight.current),
+        animated: false,
+      });
     }
   }
 
@@ -111,7 +115,7 @@ export function ThreadView({
             threadId={thread.id}
             onSent={() => {
               isFollowingEnd.current = true;
-              followEnd();
+              listRef.current?.scrollToEnd({ animated: false });
             }}
           />
         )
@@ -131,6 +135,9 @@ export function ThreadView({
         )}
         pagination={query}
         onRefresh={onRefresh}
+        onLayout={event => {
+          viewportHeight.current = event.nativeEvent.layout.height;
+        }}
         onContentSizeChange={followEnd}
         onScrollBeginDrag={() => {
           isFollowingEnd.current = false;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../services/apiTypes';
 import { useFormat } from '../../utils/format';
 import { Badge, Card, Row, Text, type Tone } from '../ui';
+import { formatByline } from './formatByline';
 
 const ACTION_TONES: Record<Schemas['AuditAction'], Tone> = {
   publish: 'success',
@@ -22,11 +23,8 @@ export function AuditEntryCard({
 }): ReactElement {
   const { t } = useTranslation(['moderation', 'common']);
   const { formatDate } = useFormat();
-  const type = entry.targetType && t(`type.${entry.targetType}`);
   const byline =
-    type && entry.author
-      ? t('queue.byline', { type, name: entry.author.name })
-      : type;
+    entry.targetType && formatByline(entry.targetType, entry.author?.name);
   const editor = t('audit.editor', {
     name: entry.editor?.name ?? t('common:deletedUser'),
   });

@@ -7,6 +7,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { applyFrenchSpacing } from '../../i18n';
 import type { Schemas } from '../../services/apiTypes';
 import { createStyles, spacing, type ColorName } from '../../theme';
 import { useFormat } from '../../utils/format';
@@ -23,6 +24,7 @@ import {
   Text,
   type IconComponent,
 } from '../ui';
+import { formatByline } from './formatByline';
 import { QueueActions } from './QueueActions';
 import { QueueCauseBadge } from './QueueCauseBadge';
 import { QueueEvidence } from './QueueEvidence';
@@ -58,10 +60,7 @@ export function QueueCard({
   const [isExpanded, setIsExpanded] = useState(false);
   const isPending = item.cause === 'pending';
   const showsContent = isExpanded || !isPending;
-  const type = t(`type.${item.targetType}`);
-  const byline = item.author
-    ? t('queue.byline', { type, name: item.author.name })
-    : type;
+  const byline = formatByline(item.targetType, item.author?.name);
   const tile = TILES[item.targetType];
 
   return (
@@ -89,7 +88,9 @@ export function QueueCard({
             {item.title}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {[showsContent && byline, item.context].filter(Boolean).join(' · ')}
+            {[showsContent && byline, applyFrenchSpacing(item.context)]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         </Stack>
         <Icon

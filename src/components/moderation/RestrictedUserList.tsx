@@ -76,7 +76,10 @@ export function RestrictedUserList({
               <ListRow
                 title={user.name}
                 subtitle={t(`${restriction}.since`, {
-                  date: formatDate(user.since, 'numeric'),
+                  date: formatDate(
+                    user.since,
+                    restriction === 'suspended' ? 'dateTime' : 'numeric',
+                  ),
                 })}
                 left={<Avatar name={user.name} />}
                 actions={
