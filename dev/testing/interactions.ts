@@ -5,7 +5,9 @@ export async function pressControl(
   role = 'button',
 ): Promise<void> {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await act(async () => {
+    fireEvent.press(control);
+  });
 }
 
 export async function fillField(label: string, text: string): Promise<void> {
