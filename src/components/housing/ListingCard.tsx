@@ -20,11 +20,7 @@ import {
 import { ListingCover } from './ListingCover';
 import { MonthlyRent } from './MonthlyRent';
 
-export const ListingCard = memo(function ListingCard({
-  listing,
-}: {
-  listing: Listing;
-}): ReactElement {
+function ListingCardView({ listing }: { listing: Listing }): ReactElement {
   const { t } = useTranslation('housing');
   const navigation = useNavigation<AppNavigation>();
   const isOwn = useCurrentUser().id === listing.publisherId;
@@ -72,7 +68,9 @@ export const ListingCard = memo(function ListingCard({
       </Row>
     </Card>
   );
-});
+}
+
+export const ListingCard = memo(ListingCardView);
 
 export function ListingCardSkeleton(): ReactElement {
   return (

@@ -8,7 +8,7 @@ import { spacing } from '../../theme';
 import { useFormat } from '../../utils/format';
 import { Avatar, Badge, Card, Row, Stack, Text } from '../ui';
 
-export const InboxRow = memo(function InboxRow({
+function InboxRowView({
   entry,
 }: {
   entry: Schemas['InboxEntry'];
@@ -83,6 +83,8 @@ export const InboxRow = memo(function InboxRow({
       </Row>
     </Card>
   );
-});
+}
+
+export const InboxRow = memo(InboxRowView);
 
 const styles = StyleSheet.create({ flexible: { flex: 1 } });

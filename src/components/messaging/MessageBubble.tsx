@@ -26,7 +26,7 @@ interface MessageBubbleProps {
   onReport(messageId: string): void;
 }
 
-export const MessageBubble = memo(function MessageBubble({
+function MessageBubbleView({
   message,
   isOwn,
   isFirstOfDay,
@@ -90,7 +90,9 @@ export const MessageBubble = memo(function MessageBubble({
       </Row>
     </Stack>
   );
-});
+}
+
+export const MessageBubble = memo(MessageBubbleView);
 
 const useStyles = createStyles(({ colors, radius }) => ({
   day: { paddingVertical: spacing.xs },
