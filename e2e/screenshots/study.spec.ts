@@ -106,3 +106,28 @@ test('study states', async ({ page, device, accounts, t }) => {
   await expect(getButton(t('study:bookmarks.browse'))).toBeVisible();
   await captureScreen(page, 'study-bookmarks-empty');
 });
+
+test('study settings', async ({ page, device, accounts, t }) => {
+  const getButton = (name: string) =>
+    page.getByRole('button', { name }).first();
+  const { name } = await createSubject(accounts);
+  await device.open(await accounts.signUp());
+  await getButton(t('home:header.menu')).click();
+  await getButton(t('shell:drawer.settings')).click();
+  await getButton(t('settings:downloads.title')).click();
+  await getButton(t('study:download.start', { name })).click();
+  await expect(getButton(t('study:download.remove', { name }))).toBeVisible();
+  await captureScreen(page, 'study-downloads');
+
+  await getButton(t('actions.back')).click();
+  await getButton(t('settings:notifications.title')).click();
+  await page.getByRole('switch', { name: t('study:reminder.label') }).click();
+  await expect
+    .poll(() => device.getScheduledReminder())
+    .toMatchObject({ hour: 19 });
+  await captureScreen(page, 'study-reminder');
+
+  await getButton(t('study:reminder.time')).click();
+  await expect(getButton(t('actions.save'))).toBeVisible();
+  await captureScreen(page, 'study-reminder-time');
+});

@@ -25,7 +25,7 @@ function selectVariant(text: string): TextVariant {
   if (text.length <= 36) {
     return 'title';
   }
-  return text.length <= 110 ? 'subtitle' : 'headline';
+  return text.length <= 80 ? 'subtitle' : 'headline';
 }
 
 function splitFront({ front, sourceQuestionId }: Schemas['Card']): {

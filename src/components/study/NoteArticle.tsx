@@ -3,13 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useReadingPosition } from '../../hooks/study/useReadingPosition';
 import type { Schemas } from '../../services/apiTypes';
-import { resolveMediaUrl } from '../../services/media';
 import { spacing } from '../../theme';
 import { useFormat } from '../../utils/format';
 import { HighlightedTitle, Markdown, Stack, Text } from '../ui';
-
-/** The target of a Markdown image that an editor uploaded. */
-const MEDIA_PATH = /(\]\()(\/media\/)/g;
 
 // Saving the reading position renders the article again; its body is not parsed again.
 const NoteBody = memo(Markdown);
@@ -18,10 +14,6 @@ export function NoteArticle({ note }: { note: Schemas['Note'] }): ReactElement {
   const { t } = useTranslation('study');
   const { formatDate } = useFormat();
   const scrollProps = useReadingPosition(note);
-  const body = note.bodyMarkdown.replace(
-    MEDIA_PATH,
-    (_match, opening: string, path: string) => opening + resolveMediaUrl(path),
-  );
   return (
     <ScrollView
       {...scrollProps}
@@ -40,7 +32,7 @@ export function NoteArticle({ note }: { note: Schemas['Note'] }): ReactElement {
           })}
         </Text>
       </Stack>
-      <NoteBody text={body} />
+      <NoteBody text={note.bodyMarkdown} />
     </ScrollView>
   );
 }

@@ -2,31 +2,59 @@ import Bell from 'lucide-react-native/icons/bell';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useReminder, type ReminderTime } from '../../hooks/study/useReminder';
+import { spacing } from '../../theme';
 import {
   BottomSheet,
   Button,
-  ChipGroup,
+  Chip,
   ListGroup,
   ListRow,
+  Row,
   Stack,
   Switch,
-  type Option,
+  Text,
 } from '../ui';
 
 function padDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
-function createOptions(count: number, step: number): Option<number>[] {
-  return Array.from({ length: count }, (_, index) => ({
-    value: index * step,
-    label: padDigits(index * step),
-  }));
+const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+const MINUTES = [0, 15, 30, 45];
+
+interface NumberGridProps {
+  label: string;
+  numbers: readonly number[];
+  value: number;
+  onChange(value: number): void;
 }
 
-const HOUR_OPTIONS = createOptions(24, 1);
-const MINUTE_OPTIONS = createOptions(4, 15);
+function NumberGrid({
+  label,
+  numbers,
+  value,
+  onChange,
+}: NumberGridProps): ReactElement {
+  return (
+    <Stack gap={spacing.xs}>
+      <Text variant="label">{label}</Text>
+      <Row wrap role="radiogroup" aria-label={label}>
+        {numbers.map(number => (
+          <Chip
+            key={number}
+            role="radio"
+            label={padDigits(number)}
+            selected={number === value}
+            onPress={() => onChange(number)}
+            style={styles.cell}
+          />
+        ))}
+      </Row>
+    </Stack>
+  );
+}
 
 /** A card with the daily reminder's switch and time. It draws nothing when notifications are denied. */
 export function ReminderSettings(): ReactElement | null {
@@ -85,15 +113,15 @@ export function ReminderSettings(): ReactElement | null {
         }
       >
         <Stack>
-          <ChipGroup
+          <NumberGrid
             label={t('reminder.hour')}
-            options={HOUR_OPTIONS}
+            numbers={HOURS}
             value={edited.hour}
             onChange={hour => setTimeChange({ ...timeChange, hour })}
           />
-          <ChipGroup
+          <NumberGrid
             label={t('reminder.minute')}
-            options={MINUTE_OPTIONS}
+            numbers={MINUTES}
             value={edited.minute}
             onChange={minute => setTimeChange({ ...timeChange, minute })}
           />
@@ -102,3 +130,7 @@ export function ReminderSettings(): ReactElement | null {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, flexBasis: '22%', justifyContent: 'center' },
+});

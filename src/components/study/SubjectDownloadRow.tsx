@@ -22,7 +22,7 @@ interface SubjectDownloadRowProps {
 }
 
 export function SubjectDownloadRow({
-  subject: { id, name },
+  subject: { id, name, noteCount, deckCount },
   showsName = false,
 }: SubjectDownloadRowProps): ReactElement {
   const { t } = useTranslation(['study', 'common']);
@@ -66,12 +66,15 @@ export function SubjectDownloadRow({
       />
     );
   }
+  const description = showsName
+    ? `${t('counts.notes', { count: noteCount })} · ${t('counts.decks', { count: deckCount })}`
+    : t('download.subtitle');
   return (
     <ListRow
       icon={CloudOff}
       tint="tintJobs"
       title={showsName ? name : t('download.title')}
-      subtitle={isOnline ? t('download.subtitle') : t('common:errors.offline')}
+      subtitle={isOnline ? description : t('common:errors.offline')}
       actions={
         <IconButton
           icon={Download}

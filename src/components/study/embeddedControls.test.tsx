@@ -74,7 +74,9 @@ test('turning the reminder off cancels it', async () => {
 
   await toggleReminder();
 
-  await waitFor(() => expect(screen.queryByText('19:00')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('19:00')).not.toBeOnTheScreen(),
+  );
   expect(reminders.scheduledReminder).toBeNull();
 });
 
@@ -84,7 +86,9 @@ test('a denied permission hides the reminder', async () => {
 
   await toggleReminder();
 
-  await waitFor(() => expect(screen.queryByRole('switch')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole('switch')).not.toBeOnTheScreen(),
+  );
   expect(reminders.scheduledReminder).toBeNull();
 });
 
