@@ -1,0 +1,4 @@
+id: accounting
+name: Comptabilité
+order: 3
+icon: calculator
