@@ -11,7 +11,7 @@ import { Row, Text } from '../ui';
 import { ChartFrame } from './ChartFrame';
 
 const PLOT_HEIGHT = 104;
-const AXIS_WIDTH = 40;
+const AXIS_WIDTH = 48;
 const EDGE_SPACING = 10;
 const AXIS_STEP = 20;
 
@@ -98,6 +98,6 @@ export function AccuracyLine({
 }
 
 const styles = StyleSheet.create({
-  chart: { overflow: 'hidden' },
+  chart: { overflow: 'hidden', paddingTop: 4 },
   dates: { marginLeft: AXIS_WIDTH },
 });

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Schemas } from '../../services/apiTypes';
 import { EXAM_FORMATS, SET_SIZES } from '../../services/practice/exams';
 import { useFormat } from '../../utils/format';
 import { Chip, ChoiceCard, Row, Text } from '../ui';
+
+/** Below this screen width, in points at the normal text size, the two mode cards are stacked. */
+const MIN_SIDE_BY_SIDE_WIDTH = 350;
 
 interface ModePickerProps {
   request: Schemas['AttemptRequest'];
@@ -19,6 +22,9 @@ export function ModePicker({
 }: ModePickerProps): ReactElement {
   const { t } = useTranslation('practice');
   const { formatDuration } = useFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const cardStyle =
+    width / fontScale < MIN_SIDE_BY_SIDE_WIDTH ? styles.fullWidth : styles.fill;
   const formats = EXAM_FORMATS[exam].map(format => ({
     value: format.questionCount,
     label: formatDuration(format.minutes * 60),
@@ -32,13 +38,13 @@ export function ModePicker({
   );
   return (
     <>
-      <Row role="radiogroup" align="stretch">
+      <Row wrap role="radiogroup" align="stretch">
         <ChoiceCard
           title={t('picker.practice')}
           subtitle={t('picker.practiceHint')}
           selected={mode === 'practice'}
           onPress={() => onChangeMode('practice')}
-          style={styles.fill}
+          style={cardStyle}
         />
         <ChoiceCard
           title={t('picker.timed')}
@@ -47,7 +53,7 @@ export function ModePicker({
             .join(` ${t('picker.or')} `)}
           selected={mode === 'timed'}
           onPress={() => onChangeMode('timed')}
-          style={styles.fill}
+          style={cardStyle}
         />
       </Row>
       <Row role="radiogroup" aria-label={sizeLabel}>
@@ -69,4 +75,8 @@ export function ModePicker({
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, chip: { minWidth: 64 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  fullWidth: { width: '100%' },
+  chip: { minWidth: 64 },
+});

@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +24,7 @@ import {
 } from '../ui';
 import { Countdown } from './Countdown';
 import { ExamSheet } from './ExamSheet';
+import { PreviousButton } from './PreviousButton';
 import { QuestionBody } from './QuestionBody';
 import { showSaveFailure } from './showSaveFailure';
 import { UnsentAnswersNotice } from './UnsentAnswersNotice';
@@ -114,13 +114,7 @@ export function TimedExamView({ attempt }: { attempt: Attempt }): ReactElement {
         <>
           <UnsentAnswersNotice />
           <Row>
-            <IconButton
-              icon={ChevronLeft}
-              size={sizes.button}
-              label={t('question.previous')}
-              disabled={index === 0}
-              onPress={() => goTo(index - 1)}
-            />
+            <PreviousButton index={index} onSelect={goTo} />
             <IconButton
               icon={Bookmark}
               size={sizes.button}

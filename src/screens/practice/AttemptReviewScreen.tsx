@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AttemptBoundary } from '../../components/practice/AttemptBoundary';
 import { FeedbackPanel } from '../../components/practice/FeedbackPanel';
+import { PreviousButton } from '../../components/practice/PreviousButton';
 import { ProgressHeader } from '../../components/practice/ProgressHeader';
 import { QuestionBody } from '../../components/practice/QuestionBody';
 import { QuestionGrid } from '../../components/practice/QuestionGrid';
@@ -21,7 +21,6 @@ import { useQuestionCursor } from '../../hooks/practice/useQuestionCursor';
 import { useAttemptAnswers } from '../../hooks/queries/useAttempt';
 import type { ScreenProps } from '../../navigation/types';
 import type { Attempt } from '../../services/practice/attemptCache';
-import { sizes } from '../../theme';
 
 function ReviewView({ attempt }: { attempt: Attempt }): ReactElement {
   const { t } = useTranslation('practice');
@@ -58,13 +57,7 @@ function ReviewView({ attempt }: { attempt: Attempt }): ReactElement {
         <>
           <FeedbackPanel question={question} chosenIndex={chosenIndex} />
           <Row>
-            <IconButton
-              icon={ChevronLeft}
-              size={sizes.button}
-              label={t('question.previous')}
-              disabled={index === 0}
-              onPress={() => goTo(index - 1)}
-            />
+            <PreviousButton index={index} onSelect={goTo} />
             <Stack flex={1}>
               <Button
                 label={t(isLast ? 'question.seeResult' : 'question.next')}

@@ -28,8 +28,11 @@ const exam = createExam({
 });
 
 async function playClip() {
-  await waitFor(() =>
-    expect(screen.getByRole('button', { name: 'Play' })).toBeEnabled(),
+  // The first render of this file includes module loading, which can exceed the default timeout.
+  await screen.findByRole(
+    'button',
+    { name: 'Play', disabled: false },
+    { timeout: 30_000 },
   );
   await pressControl('button', 'Play');
 }
