@@ -46,14 +46,16 @@ export function sendApiRequest(
   });
 }
 
-function createMethod<M extends HttpMethod>(method: M) {
-  return <P extends ApiPath<M>>(
-    path: P,
-    ...[input]: RequestArguments<ApiInput<M, P>>
-  ): Promise<ApiResult<M, P>> =>
-    sendApiRequest(method, path, input as UntypedApiInput) as Promise<
-      ApiResult<M, P>
-    >;
+type ApiMethod<M extends HttpMethod> = <P extends ApiPath<M>>(
+  path: P,
+  ...input: RequestArguments<ApiInput<M, P>>
+) => Promise<ApiResult<M, P>>;
+
+function createMethod<M extends HttpMethod>(method: M): ApiMethod<M> {
+  // Checking this body against every operation at once exceeds the compiler's union limit.
+  const send: unknown = (path: string, input?: UntypedApiInput) =>
+    sendApiRequest(method, path, input);
+  return send as ApiMethod<M>;
 }
 
 /** The API client. Paths, parameters, bodies and results are typed from the OpenAPI file. */
