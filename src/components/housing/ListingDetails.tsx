@@ -18,7 +18,6 @@ import {
   SectionHeader,
   SquareMeters,
   Stack,
-  StatRow,
   Text,
 } from '../ui';
 import { EnergyScale } from './EnergyScale';
@@ -58,20 +57,21 @@ export function ListingDetails({
           />
         </Row>
       </Stack>
-      <Card>
-        <StatRow
-          stats={[
-            { value: formatEuros(listing.rentEuros), label: t('detail.rent') },
-            {
-              value: formatEuros(listing.chargesEuros),
-              label: t('detail.charges'),
-            },
-            {
-              value: formatEuros(listing.depositEuros),
-              label: t('detail.deposit'),
-            },
-          ]}
-        />
+      <Card gap={spacing.xs}>
+        {[
+          { label: t('detail.rent'), euros: listing.rentEuros },
+          { label: t('detail.charges'), euros: listing.chargesEuros },
+          { label: t('detail.deposit'), euros: listing.depositEuros },
+        ].map(({ label, euros }) => (
+          <Row key={label} accessible>
+            <Stack flex={1}>
+              <Text variant="bodySecondary" color="textSecondary">
+                {label}
+              </Text>
+            </Stack>
+            <Text variant="headline">{formatEuros(euros)}</Text>
+          </Row>
+        ))}
       </Card>
       <Stack gap={spacing.xxs}>
         <SectionHeader title={t('detail.description')} />

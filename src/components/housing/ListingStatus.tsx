@@ -12,7 +12,7 @@ const STATE_BADGES = {
   pending: { tone: 'accent', icon: Clock },
   published: { tone: 'success', icon: Check },
   rejected: { tone: 'danger', icon: X },
-  closed: { tone: 'neutral', icon: Archive },
+  closed: { tone: 'neutral', color: 'border', icon: Archive },
 } as const;
 
 /** A listing's state as its publisher sees it, with the editor's reason. */
