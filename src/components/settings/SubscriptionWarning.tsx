@@ -15,7 +15,6 @@ export function SubscriptionWarning() {
   }
   return (
     <Notice
-      tone="accent"
       message={t('deletion.subscription')}
       actionLabel={t('deletion.manageSubscription')}
       onAction={store && (() => openExternalUrl(store.managementUrl))}

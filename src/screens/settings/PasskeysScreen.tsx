@@ -10,7 +10,6 @@ import {
   ListGroup,
   Screen,
   ScreenHeader,
-  showToast,
 } from '../../components/ui';
 import { useRegisterPasskey } from '../../hooks/queries/useAuth';
 import { usePasskeys } from '../../hooks/queries/usePasskeys';
@@ -25,12 +24,7 @@ export function PasskeysScreen({ navigation }: ScreenProps<'Passkeys'>) {
 
   function createPasskey(): void {
     registration.mutate(undefined, {
-      onSuccess: passkey => {
-        if (passkey) {
-          showToast(t('auth:passkeyOffer.created'), { tone: 'success' });
-          passkeysQuery.refetch();
-        }
-      },
+      onSuccess: () => passkeysQuery.refetch(),
     });
   }
 
