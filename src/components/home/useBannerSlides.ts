@@ -9,10 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { TabScreenProps } from '../../navigation/types';
 import type { Schemas } from '../../services/apiTypes';
+import { isListeningPart, isToeicPart } from '../../services/practice/exams';
+import { usePartNames } from '../practice/usePartNames';
 import type { Slide } from './BannerSlide';
-
-const LISTENING_PARTS = ['1', '2', '3', '4'] as const;
-const TOEIC_PARTS = [...LISTENING_PARTS, '5', '6', '7'] as const;
 
 /** Returns the carousel's slides: practice, then due cards, unfinished reading and Premium when they apply. */
 export function useBannerSlides({
@@ -23,26 +22,23 @@ export function useBannerSlides({
   const { t } = useTranslation('home');
   const navigation = useNavigation<TabScreenProps<'Home'>['navigation']>();
   const { targetExam, isPremium } = useCurrentUser();
+  const { getPartName } = usePartNames();
 
   function createAttemptSlide({
     id,
     exam,
-    part,
+    part = '',
     isTimed,
     answeredCount,
     total,
   }: Schemas['HomeAttempt']): Slide {
-    const toeicPart = TOEIC_PARTS.find(candidate => candidate === part);
-    const setTitle = toeicPart
-      ? t(`toeicParts.${toeicPart}`)
-      : t('slides.practiceSet');
-    const isListening = LISTENING_PARTS.some(candidate => candidate === part);
-    const setArtwork = isListening ? 'listening' : Target;
+    const setTitle = part ? getPartName(part) : t('slides.practiceSet');
+    const setArtwork = isListeningPart(part) ? 'listening' : Target;
     return {
       key: 'practice',
       title: isTimed ? t('slides.timedExam') : setTitle,
       subtitle: t('slides.attemptProgress', {
-        exam: toeicPart ? t('slides.toeicPart', { part }) : exam,
+        exam: isToeicPart(part) ? t('slides.toeicPart', { part }) : exam,
         answeredCount,
         total,
       }),

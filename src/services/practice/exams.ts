@@ -62,6 +62,11 @@ export function isToeicPart(part: string): boolean {
   return EXAM_PARTS.TOEIC.includes(part as Part);
 }
 
+export function isListeningPart(part: string): boolean {
+  const [listening] = EXAM_SECTIONS.TOEIC;
+  return listening.parts.some(candidate => candidate === part);
+}
+
 /** Reports whether the stem and options of `part` are heard, and printed only once answered. */
 export function hasSpokenOptions(part: string): boolean {
   return part === '1' || part === '2';
