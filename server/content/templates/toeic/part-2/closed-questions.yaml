@@ -57,7 +57,7 @@ templates:
           - Is there any milk in the refrigerator? | I just used the last of it. | It's a silk scarf.
           - Do you carry printer ink? | Yes, in aisle six. | I can carry it myself.
           - Is this table free? | Sorry, my friend's sitting there. | Shipping is always free.
-      unrelated: { values: ['He arrived last night.', 'For almost ten years.', 'I enjoyed it very much.', 'Because she was promoted.'] }
+      unrelated: { values: ['He arrived last night.', 'She speaks three languages.', 'They got married in June.', 'Because she was promoted.'] }
     questions:
       - stem: '{{exchange.question}}'
         correct: '{{exchange.reply}}'

@@ -77,7 +77,7 @@ templates:
           - How much will the repairs cost? | We're waiting for the estimate. | A house on the coast.
           - Why was the meeting postponed? | I was wondering that myself. | At the post office.
           - Which design did the client pick? | She's deciding tomorrow. | I'll pick you up at six.
-          - What's the password for this laptop? | I've never used that one. | On the top shelf.
+          - What's the password for this laptop? | I've never used that one. | I passed my driving test.
           - How many guests are coming? | Let me check the list. | It's a nice guest room.
       unrelated: { values: ['Yes, I certainly did.', 'No, thanks, I have one.', "Yes, it's very comfortable.", "No, he doesn't drive."] }
     questions:

@@ -32,7 +32,7 @@ templates:
     M: Hello, I'd like to get a library card, please. I'm {{project.said}}, so I expect I'll be spending a lot of time here.
     W: Wonderful. It only takes a couple of minutes. I see you've filled in the form, so all I need now is {{proof.said}}.
     M: Sure, no problem. How many books can I take out at once?
-    W: Up to twelve, for three weeks at a time. And a lot of people don't realize this, but members can also {{service.said}}.
+    W: Up to twelve, for three weeks at a time. And a lot of people don't realize this, but as a member you can also {{service.said}}.
     M: I had no idea. That's going to be very useful. I should have joined years ago.
   questions:
   - stem: What is the man currently doing?
@@ -300,7 +300,7 @@ templates:
       - my tablet computer | An electronic device
       - a folder of signed contracts | Some documents
       - my silver bracelet | A piece of jewelry
-      - my flute, in its case | A musical instrument
+      - my brand-new flute | A musical instrument
     distraction:
       columns: [said, option]
       rows:

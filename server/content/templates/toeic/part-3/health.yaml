@@ -449,7 +449,7 @@ templates:
       columns: [said, option]
       rows:
       - my Internet has been down all week | She could not get online.
-      - I've changed my address since I joined | Her contact details are outdated.
+      - I've changed my e-mail address since I joined | Her contact details are outdated.
       - your messages always end up in my junk folder | The message was filtered out.
       - I asked to be taken off your mailing list | She had unsubscribed.
       - I only became a member last night | She has just joined.

@@ -222,7 +222,7 @@ templates:
       rows:
       - bring in two more people from another job | Add some workers
       - come in on Saturday and Sunday | Work on the weekend
-      - be here at six every morning instead of eight | Start earlier each day
+      - get here at six every morning instead of eight | Start earlier each day
       - leave the painting for a later date | Postpone a task
       - use a ready-made counter instead of a custom one | Substitute a product
   script: |

@@ -157,9 +157,9 @@ templates:
     problem:
       columns: [said, option]
       rows:
-      - the gate is chained shut and nobody's answering | He cannot get in.
+      - the gate is chained shut and nobody's answering | A site is locked.
       - there's no such number on this street | An address is incorrect.
-      - my truck is too tall for the bridge on their road | His vehicle cannot pass.
+      - my truck is too tall for the bridge on their road | His vehicle is too high.
       - the customer says she never ordered any of this | A delivery was refused.
       - my engine has died a mile from the site | His truck has broken down.
     cargo:
@@ -266,9 +266,9 @@ templates:
     request:
       columns: [said, option]
       rows:
-      - what it would all come to in dollars | A cost estimate
-      - how many of each item we have | An inventory count
-      - how long each step would take | A timeline
+      - a rough idea of the total price | A cost estimate
+      - the quantity of each item we have | An inventory count
+      - the dates for each step | A timeline
       - a drawing of where everything is now | A floor plan
       - the names of the people who'd work on it | A staff list
   script: |

@@ -364,7 +364,7 @@ templates:
       - help yourself to coffee and a muffin | Have some refreshments
       - leave your jacket and bag in the cloakroom | Store his belongings
       - look through the list of today's talks | Review a program
-      - put our event guide on your phone | Download an app
+      - install our networking tool on your phone | Download an app
       - drop your business card in the bowl to win a tablet | Enter a prize drawing
   script: |
     W: Good morning, and welcome to the national convention for {{field.said}}. May I have your name, please?

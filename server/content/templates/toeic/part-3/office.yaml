@@ -169,7 +169,7 @@ templates:
       - give people something on paper to take home | Preparing handouts
       - bring along a few of our products | Showing some samples
   script: |
-    W: Did either of you get a chance to look at my slides? I'm presenting to {{audience.said}} on Wednesday.
+    W: Did either of you get a chance to look at my slides? On Wednesday, I'm presenting to {{audience.said}}.
     M: I read them on the train this morning. I have to say, {{praise.said}}.
     W: Oh, good. That part took me ages. What about you, Karim? Please be honest.
     M2: It's a strong presentation overall. If I were you, though, I'd {{advice.said}}. That made a big difference when I spoke last year.

@@ -443,7 +443,7 @@ templates:
     meaning:
       columns: [said, option]
       rows:
-      - Do you want to get a pizza with us after we close? | To turn down an invitation
+      - Do you want to get a pizza with us after we close? | To decline a meal with coworkers
       - Could you stay an extra hour tonight? | To refuse to work overtime
       - Would you like me to drive you home? | To decline the offer of a ride
       - Why do you keep looking at your watch? | To explain why he is checking the time

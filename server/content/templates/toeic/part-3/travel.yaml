@@ -306,7 +306,7 @@ templates:
       - I'd like to sit where I can stretch my legs | A spacious seat
       - I'd like to leave before eight in the morning | An early departure
       - I'd like something to eat with no meat in it | A vegetarian meal
-      - I may need to change the dates later | A flexible ticket
+      - I'd like to be able to change the dates later | A flexible ticket
     reminder:
       columns: [said, option]
       rows:
@@ -343,7 +343,7 @@ templates:
       - The play I'm seeing starts at seven | To a theater
       - The soccer match kicks off at seven | To a stadium
       - My plane starts boarding at seven | To an airport
-      - Visiting hours on my aunt's ward end at seven | To a hospital
+      - Visiting hours on my aunt's ward start at seven | To a hospital
       - The chef is only holding my table until seven | To a restaurant
     closure:
       columns: [said, option]

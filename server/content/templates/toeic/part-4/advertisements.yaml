@@ -224,7 +224,7 @@ templates:
       audience:
         columns: [said, option]
         rows:
-          - Is the semester ending, and you have to empty your dorm room | University students
+          - Do you have to empty your dorm room at the end of the semester | University students
           - Is your shop's back room overflowing with stock | Retail business owners
           - Is your studio too full of canvases and sculptures | Professional artists
           - Is your employer sending you overseas for a year | People moving abroad
@@ -254,7 +254,7 @@ templates:
       | Family | 15 |
       | Warehouse | 20 |
     script: |
-      M2: {{audience.said}}? Then you need Roomwise Self Storage. We've helped hundreds of people just like you find a clean, dry home for their belongings. Sure, there are other storage companies around, but only at Roomwise can you be certain that {{feature.said}}. We have five types of units to choose from, and our staff will gladly help you work out how much space you need. And here's the best part. Sign up before June thirtieth for one of our units measuring {{unit.said}} square meters, and your first two months will be half price. Call Roomwise today, and make room for more.
+      M2: {{audience.said}}? Then you need Roomwise Self Storage. We've helped hundreds of people just like you find a clean, dry home for their belongings. Sure, there are other storage companies around, but what makes us different is that {{feature.said}}. We have five types of units to choose from, and our staff will gladly help you work out how much space you need. And here's the best part. Sign up before June thirtieth for one of our units measuring {{unit.said}} square meters, and your first two months will be half price. Call Roomwise today, and make room for more.
     questions:
       - stem: Who is the advertisement intended for?
         correct: '{{audience.option}}'
@@ -426,7 +426,7 @@ templates:
           - a cotton sack to carry your groceries in | A reusable bag
           - a cup of freshly brewed coffee or tea | A hot beverage
     script: |
-      M2: Take a look in your closets. Do you have any {{goods.said}} that you no longer use? Don't throw them away! At Second Chance, we pass them on to people in our community who can't afford to buy their own. Last year, your generosity helped more than two thousand of your neighbors. Our next collection day is this Saturday, from nine until four. Just bring your donations, in good condition, to {{location.said}}. Our volunteers will be there to meet you. And as a small thank-you, everyone who gives will receive {{reward.said}}. Together, we can make a difference.
+      M2: Take a look in your closets. Do you have any {{goods.said}} that you no longer use? Don't throw them away! At Second Chance, we pass them on to people in our community who can't afford to buy their own. Last year, your generosity helped more than two thousand of your neighbors. Our next collection day is this Saturday, from nine until four. Just bring your donations, in good condition, to {{location.said}}. Our volunteers will be there to meet you. And as a small thank-you, when you give, you'll receive {{reward.said}}. Together, we can make a difference.
     questions:
       - stem: What is the organization collecting?
         correct: '{{goods.option}}'

@@ -30,7 +30,7 @@ templates:
           - anyone who would be happy to fly tomorrow instead | Those willing to travel later
           - anyone who hasn't yet been told where they're sitting | Those without seat assignments
     script: |
-      W: Attention, passengers on Altavia Pacific Flight sixty-two to Seattle. We regret to inform you that our departure has been pushed back by about ninety minutes because {{cause.said}}. We know that this is frustrating, and we're doing everything we can to get you on your way. By way of apology, each of you will receive {{gift.said}}. Our agents will be coming around with the details shortly. In the meantime, I need to see {{group.said}} here at the desk right away. Everyone else, please keep an eye on the screens for further updates.
+      W: Attention, passengers on Altavia Pacific Flight sixty-two to Seattle. We regret to inform you that our departure has been pushed back by about ninety minutes because {{cause.said}}. We know that this is frustrating, and we're doing everything we can to get you on your way. By way of apology, each of you will receive {{gift.said}}. Our agents will be coming around with the details shortly. In the meantime, {{group.said}} should come to the desk right away. Everyone else, please keep an eye on the screens for further updates.
     questions:
       - stem: What is the cause of the delay?
         correct: '{{cause.option}}'

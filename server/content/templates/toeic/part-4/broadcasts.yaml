@@ -81,7 +81,7 @@ templates:
       | Saturday | Rainy |
       | Sunday | Foggy |
     script: |
-      M: And now for your local weather. We're in for a little of everything over the next five days, with conditions changing from one morning to the next. Temperatures, at least, will stay mild for the time of year. I know that many of you are looking forward to {{event.said}}. Well, as it happens, it falls on {{day.said}}. The organizers have told us that they'll go ahead whatever the weather, and they're expecting a record crowd. They're also encouraging everyone to {{request.said}}. That's all from me. Now, back to the newsroom.
+      M: And now for your local weather. We're in for a little of everything over the next five days, with conditions changing from one morning to the next. Temperatures, at least, will stay mild for the time of year. I know that many of you are looking forward to {{event.said}}. Well, as it happens, it falls on {{day.said}}. The organizers have told us that they'll go ahead whatever the weather, and they're expecting a record crowd. They're also encouraging you to {{request.said}}. That's all from me. Now, back to the newsroom.
     questions:
       - stem: What event does the speaker mention?
         correct: '{{event.option}}'

@@ -298,7 +298,7 @@ templates:
           - Don't expect the online course to cover everything | To point out a limitation
           - In fact, go and do the online course the moment we finish | To urge immediate action
     script: |
-      M: Thanks for making time for this session. I'm Raj, from the information security team. As some of you have heard, last month {{incident.said}}. Luckily, no lasting harm was done, but it showed us that we need to be more careful in general. So we've reviewed all of our procedures, and starting on Monday, everyone will be required to {{measure.said}}. We've also put together some training, which you'll find on the staff website. {{meaning.said}}. It only takes ten minutes. If anything is unclear, my door is always open.
+      M: Thanks for making time for this session. I'm Raj, from the information security team. As some of you have heard, last month {{incident.said}}. Luckily, no lasting harm was done, but it showed us that we need to be more careful in general. So we've reviewed all of our procedures, and starting on Monday, you'll all be required to {{measure.said}}. We've also put together some training, which you'll find on the staff website. {{meaning.said}}. It only takes ten minutes. If anything is unclear, my door is always open.
     questions:
       - stem: What happened last month?
         correct: '{{incident.option}}'

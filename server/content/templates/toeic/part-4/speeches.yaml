@@ -292,7 +292,7 @@ templates:
       meaning:
         columns: [said, option]
         rows:
-          - You may doubt that anyone really wants this service | To prove that there is demand
+          - You may doubt that anyone really wants this service | To respond to doubts about demand
           - We urgently need bigger servers to let more people in | To justify an expense
           - People ask why we've stopped promoting the app | To explain a pause in marketing
           - Your handout says five hundred, but that's a typing error | To correct a figure

@@ -161,7 +161,7 @@ templates:
       meaning:
         columns: [said, option]
         rows:
-          - Some of you are afraid that the company won't survive | To reassure the listeners
+          - Some of you are afraid that the company won't survive | To calm fears of a closure
           - You may wonder why I've asked Grace to lead this effort | To justify a choice of leader
           - The board wanted to bring in consultants, but I said no | To explain why help is not needed
           - The newspaper called this our first downturn, which is wrong | To correct a published claim
@@ -351,7 +351,7 @@ templates:
     script: |
       W: Good morning, all. I called this meeting because I didn't want you to hear the news from anyone else. Late yesterday, the Halden Group phoned to say that they've chosen us to {{firm.said}}. It's the largest contract we've ever signed, and we beat four much bigger competitors to get it. When I asked what had made the difference, they told me it was that {{reason.said}}. I'm grateful to everyone who worked on the proposal. This does mean that next month, {{consequence.said}}. I'll have more details for you by Friday.
     questions:
-      - stem: Where do the listeners most likely work?
+      - stem: What type of business do the listeners most likely work for?
         correct: '{{firm.option}}'
         distractorsFrom: firm.option
         explanation: Ils ont été choisis pour **« {{firm.said}} »**, le métier de « {{firm.option}} », pas de « {{distractors[0]}} ».
@@ -386,11 +386,11 @@ templates:
       deadline:
         columns: [said, option]
         rows:
-          - people start buying their year-end presents | The holiday shopping season
-          - our new commercials go on the air | An advertising campaign
-          - the directors get together to review our progress | A board meeting
-          - our line of winter coats goes on sale | A product release
-          - we exhibit at the retail expo in Berlin | A trade show
+          - people start buying their year-end presents | Holiday shopping will begin.
+          - our new commercials go on the air | An advertising campaign will start.
+          - the directors get together to review our progress | The board will meet.
+          - our line of winter coats goes on sale | Some products will be released.
+          - we exhibit at the retail expo in Berlin | A trade show will take place.
     script: |
       M: Let's talk about our online store. The number of visitors has never been higher, and yet six out of ten leave without buying anything. We've spent the past month finding out why, and the main reason turns out to be that {{finding.said}}. That's costing us thousands of dollars every week. To get a fresh point of view, I've invited {{helper.said}}, to join our meeting on Thursday. Please come with your own ideas as well. Whatever solution we choose, it has to be in place by November first, because that's when {{deadline.said}}.
     questions:
@@ -402,10 +402,10 @@ templates:
         correct: '{{helper.option}}'
         distractorsFrom: helper.option
         explanation: L’invitée est **« {{helper.said}} »**, donc « {{helper.option}} », pas « {{distractors[0]}} ».
-      - stem: What is scheduled for November 1?
+      - stem: What will happen on November 1?
         correct: '{{deadline.option}}'
         distractorsFrom: deadline.option
-        explanation: À cette date, **« {{deadline.said}} »**, soit « {{deadline.option}} », et non « {{distractors[0]}} ».
+        explanation: À cette date, **« {{deadline.said}} »**, soit « {{deadline.option}} » Rien n’annonce « {{distractors[0]}} »
   - id: p4-picnic-committee
     variantCount: 20
     intro: excerpt from a meeting

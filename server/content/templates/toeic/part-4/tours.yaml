@@ -162,7 +162,7 @@ templates:
       meaning:
         columns: [said, option]
         rows:
-          - Please don't be even a minute late getting back | To stress the need to be on time
+          - Please don't be even a minute late getting back | To warn against returning late
           - Some of you asked whether we could add a stop at the castle | To turn down a suggestion
           - You might wonder why we're eating dinner so early today | To explain a mealtime
           - If you get seasick, take your tablets by half past four | To advise taking medicine in time
