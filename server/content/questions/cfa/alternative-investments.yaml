@@ -240,12 +240,12 @@ questions:
     difficulty: 2
   - id: cfa-alternative-investments-021
     stem: >-
-      Investing in private equity funds across several vintage years diversifies:
-    correct: The market conditions in which capital is deployed
+      Investing in private equity funds across several vintage years mainly reduces:
+    correct: Dependence on market conditions at entry
     distractors:
-      - Only the currencies of the holdings
-      - Away the need to pay management fees
-      - Away the illiquidity of each fund
+      - The currency risk of the funds' foreign holdings
+      - The management fee rate of each fund
+      - The illiquidity of each fund
     explanation: >-
       Entry valuations and the economic cycle strongly affect a fund's results. Each fund remains illiquid.
     difficulty: 2

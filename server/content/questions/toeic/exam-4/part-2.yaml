@@ -103,14 +103,14 @@ questions:
       Un problème appelle un conseil. « Connecting flight » désigne une correspondance.
     difficulty: 2
   - id: toeic-4-p2-11
-    stem: 'Could you cover my shift on Saturday?'
+    stem: 'Can you help me move the workbench on Saturday?'
     correct: 'I''ll be out of town.'
     distractors:
-      - 'The cover is waterproof.'
-      - 'It was shipped on Friday.'
+      - 'It was a great movie.'
+      - 'A bench in the park.'
       - 'Yes, I enjoyed it.'
     explanation: >-
-      L’absence est un refus indirect de te remplacer. « Shipped » ressemble seulement à **shift**.
+      L’absence est un refus indirect d’aider. « Movie » ressemble seulement à **move**.
     difficulty: 2
   - id: toeic-4-p2-12
     stem: 'How much did the roof repairs cost?'

@@ -3,14 +3,14 @@ part: '5'
 collection: toeic-4
 questions:
   - id: toeic-4-p5-01
-    stem: 'Ms. Tanaka will present _____ findings to the engineering team on Friday.'
-    correct: 'her'
+    stem: 'The mechanics may use our tools or bring _____ own.'
+    correct: 'their'
     distractors:
-      - 'she'
-      - 'hers'
-      - 'herself'
+      - 'they'
+      - 'them'
+      - 'theirs'
     explanation: >-
-      Devant un nom, il faut le déterminant **her**. « Hers » s’emploie seul.
+      **Own** suit un déterminant possessif : **their own**. « Theirs » s’emploie seul.
     difficulty: 1
   - id: toeic-4-p5-02
     stem: 'All visitors must wear eye _____ inside the welding area.'
@@ -83,14 +83,14 @@ questions:
       On dit **report something to someone**. « Inform » et « notify » prennent la personne pour objet.
     difficulty: 2
   - id: toeic-4-p5-09
-    stem: 'The updated software is considerably _____ than the previous version.'
-    correct: 'faster'
+    stem: 'Of the five pumps that we tested, the Norvale model was by far the _____.'
+    correct: 'quietest'
     distractors:
-      - 'fast'
-      - 'fastest'
-      - 'fastness'
+      - 'quietly'
+      - 'quieter'
+      - 'quietness'
     explanation: >-
-      **Than** appelle un comparatif. « Fastest » est un superlatif.
+      Pour distinguer un élément parmi cinq, il faut le superlatif **the quietest**. « The quieter » ne compare que deux éléments.
     difficulty: 1
   - id: toeic-4-p5-10
     stem: 'Technicians _____ certificates have expired must retake the course.'
@@ -203,14 +203,14 @@ questions:
       **Owing to** introduit une cause nominale. « Because » aurait besoin de of.
     difficulty: 2
   - id: toeic-4-p5-21
-    stem: 'By the time the auditors arrive, we _____ the inventory count.'
-    correct: 'will have completed'
+    stem: 'Next June, Ms. Brandt _____ at the shipyard for exactly twenty years.'
+    correct: 'will have worked'
     distractors:
-      - 'completed'
-      - 'had been completing'
-      - 'would have been completed'
+      - 'has worked'
+      - 'had been working'
+      - 'was working'
     explanation: >-
-      **By the time** + présent appelle le futur antérieur. « Completed » situerait l’action dans le passé.
+      Le bilan d’une durée à une date future appelle le futur antérieur **will have worked**. « Has worked » fait ce bilan au présent.
     difficulty: 3
   - id: toeic-4-p5-22
     stem: 'Employees are _____ for tuition assistance after one year of service.'
@@ -253,14 +253,14 @@ questions:
       **Substantial** signifie important. « Numerous » exige un pluriel.
     difficulty: 2
   - id: toeic-4-p5-26
-    stem: '_____ you require further assistance, contact the site office.'
-    correct: 'Should'
+    stem: '_____ it not for the backup generator, the clinic would have to close during storms.'
+    correct: 'Were'
     distractors:
-      - 'Would'
       - 'Unless'
-      - 'Whether'
+      - 'Had'
+      - 'Should'
     explanation: >-
-      **Should you** équivaut à « if you ». « Unless » inverserait la logique.
+      **Were it not for** signifie « sans ». « Had » exigerait been : « had it not been for ».
     difficulty: 3
   - id: toeic-4-p5-27
     stem: 'The two firms will work in _____ to develop a lighter engine.'
@@ -293,12 +293,12 @@ questions:
       **Insist that** appelle ici le subjonctif passif. « Has documented » serait actif.
     difficulty: 3
   - id: toeic-4-p5-30
-    stem: 'Final approval of the wind farm is _____ on the results of a wildlife survey.'
-    correct: 'contingent'
+    stem: 'A quiet, well-lit workshop is _____ to careful work.'
+    correct: 'conducive'
     distractors:
       - 'subsequent'
-      - 'pertinent'
-      - 'conducive'
+      - 'reluctant'
+      - 'contingent'
     explanation: >-
-      **Contingent on** signifie subordonné à. « Subsequent » se construit avec to.
+      **Conducive to** signifie propice à. « Contingent » se construit avec on et veut dire subordonné à.
     difficulty: 3

@@ -511,7 +511,7 @@ groups:
       **To:** All ticket holders
       **Date:** June 10
 
-      Please note that Mr. Whitaker must leave early to catch a flight, so he and Ms. Nair have agreed to exchange time slots. In addition, since registrations have exceeded our expectations, all talks will be held in the Grand Auditorium. The venue's garage is small, so we urge you to take the free shuttle from Central Station.
+      Ms. Nair's demonstration equipment will not be delivered until noon, so she will speak at 1:30, and Mr. Whitaker will take her morning slot. Also, a leak in the roof of Hall B is being fixed this week, and all talks will be held in the Grand Auditorium. A free shuttle will run from Central Station throughout the day.
 
       ---
 
@@ -530,13 +530,13 @@ groups:
           Le déjeuner est compris. L’adhésion donne une réduction, mais n’est pas incluse.
         difficulty: 1
       - stem: 'Why were the talks moved to another room?'
-        correct: 'Attendance is higher than planned.'
+        correct: 'A hall is being repaired.'
         distractors:
-          - 'A speaker has to catch an early flight.'
-          - 'Hall B is being repaired.'
-          - 'The garage is closed.'
+          - 'Some equipment will arrive late.'
+          - 'Attendance is higher than planned.'
+          - 'A shuttle stop has been moved.'
         explanation: >-
-          Les inscriptions dépassent les prévisions. Le vol explique l’échange d’horaires.
+          On répare une fuite dans le toit du hall B. Le retard du matériel explique l’échange d’horaires, pas le changement de salle.
         difficulty: 2
       - stem: 'What is suggested about Mr. Volkov?'
         correct: 'He belongs to the Builders'' Guild.'

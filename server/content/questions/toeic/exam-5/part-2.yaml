@@ -138,7 +138,7 @@ questions:
     distractors:
       - 'By company car.'
       - 'Water it once a week.'
-      - 'I''m still planning to.'
+      - 'No, it''s made of plastic.'
     explanation: >-
       **How was** demande une impression. « By company car » indique un moyen de transport.
     difficulty: 2
@@ -153,14 +153,14 @@ questions:
       Le placard plein est un refus indirect. « Alphabetical order » emploie un autre sens du mot.
     difficulty: 3
   - id: toeic-5-p2-16
-    stem: 'Who''s going to replace Mr. Ito when he retires?'
-    correct: 'They''re interviewing next week.'
+    stem: 'Who''s going to run the laboratory when Dr. Ito leaves?'
+    correct: 'The board votes on that next week.'
     distractors:
-      - 'I put it back in its place.'
-      - 'All four tires need replacing soon.'
+      - 'I run every morning.'
+      - 'The leaves are turning brown.'
       - 'At the end of December.'
     explanation: >-
-      Les entretiens à venir montrent qu’on ne sait pas encore. Décembre répond à **when**, qui n’est pas la question.
+      Le vote à venir montre qu’on ne sait pas encore. Décembre répond à **when**, qui n’est pas la question.
     difficulty: 3
   - id: toeic-5-p2-17
     stem: 'Would you mind holding the ladder?'

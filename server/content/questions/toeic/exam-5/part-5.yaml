@@ -53,14 +53,14 @@ questions:
       **Prove** est ici suivi d’un adjectif attribut. « Reliably » est un adverbe.
     difficulty: 2
   - id: toeic-5-p5-06
-    stem: 'Ms. Haddad has managed the vineyard _____ 2016.'
-    correct: 'since'
+    stem: 'The vineyard has belonged to the Haddad family _____ more than sixty years.'
+    correct: 'for'
     distractors:
-      - 'for'
+      - 'since'
       - 'while'
       - 'ago'
     explanation: >-
-      **Since** donne le point de départ avec le present perfect. « For » introduit une durée.
+      **For** introduit une durée. « Since », qui se traduit aussi par depuis, introduit un point de départ.
     difficulty: 1
   - id: toeic-5-p5-07
     stem: 'The shipment was delayed _____ the driver had the wrong address.'
@@ -133,14 +133,14 @@ questions:
       **Nearly** signifie presque. « Nearby » veut dire à proximité.
     difficulty: 2
   - id: toeic-5-p5-14
-    stem: 'We look forward to _____ you at the energy summit.'
-    correct: 'seeing'
+    stem: 'Kestrel Energy is committed to _____ its emissions by half.'
+    correct: 'reducing'
     distractors:
-      - 'see'
-      - 'seen'
-      - 'have seen'
+      - 'reduction'
+      - 'reduced'
+      - 'reduces'
     explanation: >-
-      Dans **look forward to**, to est une préposition suivie de -ing. La base verbale est le piège classique.
+      Dans **be committed to**, to est une préposition suivie de -ing. Le nom « reduction » ne peut pas prendre de complément direct.
     difficulty: 2
   - id: toeic-5-p5-15
     stem: 'All volunteers will be _____ for their travel expenses.'
@@ -153,14 +153,14 @@ questions:
       **Reimburse someone for** signifie rembourser. « Deducted » s’applique à une somme.
     difficulty: 2
   - id: toeic-5-p5-16
-    stem: 'There is very _____ space left in the refrigerated warehouse.'
-    correct: 'little'
+    stem: 'The laboratory ordered too _____ equipment last year.'
+    correct: 'much'
     distractors:
-      - 'few'
       - 'many'
-      - 'least'
+      - 'few'
+      - 'several'
     explanation: >-
-      **Space** est ici indénombrable, d’où **little**. « Few » précède un pluriel.
+      **Equipment** est indénombrable, d’où **too much**. « Many » et « few » précèdent un pluriel.
     difficulty: 2
   - id: toeic-5-p5-17
     stem: 'The architect _____ designed the stadium will speak at the opening.'
@@ -213,14 +213,14 @@ questions:
       **Under pressure to** est l’expression consacrée. « Effort » ne suit pas **under**.
     difficulty: 2
   - id: toeic-5-p5-22
-    stem: 'The committee has not decided _____ to repair or replace the boiler.'
-    correct: 'whether'
+    stem: 'The manual explains _____ to restart the boiler after a power cut.'
+    correct: 'how'
     distractors:
-      - 'if'
-      - 'either'
-      - 'both'
+      - 'what'
+      - 'which'
+      - 'that'
     explanation: >-
-      Seul **whether** précède un infinitif. « If » demande un sujet et un verbe.
+      **How to** + verbe indique la manière de faire. « What » serait le complément de restart, qui en a déjà un : the boiler.
     difficulty: 2
   - id: toeic-5-p5-23
     stem: 'Many participants found the assembly diagrams _____.'
@@ -293,12 +293,12 @@ questions:
       **Stringent standards** désigne des normes strictes. « Attentive » qualifie une personne.
     difficulty: 3
   - id: toeic-5-p5-30
-    stem: 'Not until the final test _____ the cause of the vibration.'
-    correct: 'did the team discover'
+    stem: 'No sooner had the turbine been repaired _____ a second one broke down.'
+    correct: 'than'
     distractors:
-      - 'the team discovered'
-      - 'the team has discovered'
-      - 'discovering the team'
+      - 'that'
+      - 'then'
+      - 'as'
     explanation: >-
-      **Not until** en tête impose l’inversion. L’ordre sujet-verbe habituel est fautif ici.
+      **No sooner… than** signifie à peine… que. « That » est un calque du « que » français.
     difficulty: 3

@@ -177,9 +177,9 @@ groups:
       - stem: 'Blank (4)'
         correct: 'refuse'
         distractors:
-          - 'deny'
+          - 'disagree'
           - 'object'
-          - 'oppose to'
+          - 'refrain'
         explanation: >-
           On refuse un chargement avec **refuse**. « Object » exige to.
         difficulty: 2

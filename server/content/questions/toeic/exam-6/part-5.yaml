@@ -83,14 +83,14 @@ questions:
       **During** précède un nom. « While » introduit une proposition.
     difficulty: 1
   - id: toeic-6-p5-09
-    stem: 'Ms. Grant is responsible for _____ all incoming shipments.'
-    correct: 'inspecting'
+    stem: 'Drivers must not leave the depot without _____ their tires.'
+    correct: 'checking'
     distractors:
-      - 'inspect'
-      - 'inspection'
-      - 'inspected'
+      - 'check'
+      - 'to check'
+      - 'checked'
     explanation: >-
-      Le gérondif suit « for » et accepte un objet. « Inspection » exigerait of.
+      Après la préposition **without**, le verbe prend -ing. L’infinitif est un calque de « sans vérifier ».
     difficulty: 2
   - id: toeic-6-p5-10
     stem: 'The replacement part has not arrived _____.'
@@ -183,14 +183,14 @@ questions:
       **Have something done** signifie faire faire. La base verbale supposerait que le générateur agit.
     difficulty: 2
   - id: toeic-6-p5-19
-    stem: 'The app is _____ with most smartphones.'
-    correct: 'compatible'
+    stem: 'All new nurses should be _____ with the evacuation procedure.'
+    correct: 'familiar'
     distractors:
-      - 'suitable'
+      - 'aware'
       - 'capable'
-      - 'eligible'
+      - 'informative'
     explanation: >-
-      On dit **compatible with**. « Suitable » se construit avec for.
+      **Be familiar with** signifie bien connaître. « Aware » se construit avec of.
     difficulty: 2
   - id: toeic-6-p5-20
     stem: 'The northern plant makes engines, _____ the southern one makes gearboxes.'

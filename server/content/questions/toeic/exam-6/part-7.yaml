@@ -36,7 +36,7 @@ groups:
       **Olivia Hart (5:36 P.M.)** They eat first. Speeches are at 8:30.
       **Ben Achebe (5:37 P.M.)** In that case, I'll finish loading tomorrow's equipment and then head over.
     questions:
-      - stem: 'What is Ms. Hart''s job most likely?'
+      - stem: 'What most likely is Ms. Hart''s job?'
         correct: 'Audio technician'
         distractors:
           - 'Banquet chef'
@@ -456,7 +456,7 @@ groups:
 
       **Ashgrove Family Newsletter — July**
 
-      The project chosen in January has been a great success. Because they are at waist height, even residents who use wheelchairs can take part in the planting, and our chef has already served the first tomatoes. Pupils from Hillside School come on Wednesdays to help with the watering, and several friendships have formed. We had expected to pay for construction, but Lowell Lumber provided both materials and labor for nothing, so the entire gift remains available. Families are invited to see the results at our open afternoon on August 3.
+      The project chosen in January has been a great success. Because the soil is at waist height, even residents who use wheelchairs can take part in the planting, and our chef has already served the first tomatoes. Pupils from Hillside School come on Wednesdays to help with the watering, and several friendships have formed. We had expected to pay for construction, but Lowell Lumber provided both materials and labor for nothing, so the entire gift remains available. Families are invited to see the results at our open afternoon on August 3.
     questions:
       - stem: 'What does Ms. Porter ask staff to do?'
         correct: 'Remain neutral'
