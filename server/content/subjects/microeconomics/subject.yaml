@@ -1,0 +1,4 @@
+id: microeconomics
+name: Microéconomie
+order: 5
+icon: chartLine
