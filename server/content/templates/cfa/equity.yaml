@@ -221,6 +221,7 @@ templates:
   variantCount: 50
   parameters: {priceA: {min: 20, max: 40, step: 2}, priceB: {min: 70, max: 120, step: 5}, gainA: {min: 3, max: 8, step: 1}, gainB: {min: 2, max: 7, step: 1}, dividend: {min: 1, max: 4, step: 0.5}}
   derived: {equalWeightedTotalReturn: (gainA/priceA+(gainB+dividend)/priceB)/2}
+  constraints: ['abs(equalWeightedTotalReturn-(gainA+gainB+dividend)/(priceA+priceB)) > 0.002']
   example: {parameters: {priceA: 20, priceB: 100, gainA: 4, gainB: 4, dividend: 2}, expected: 13.00%}
   questions:
   - stem: "An equal-weighted index holds two shares. One rises from EUR {{priceA}} to EUR {{priceA+gainA}} and pays nothing; the other rises from EUR {{priceB}} to EUR {{priceB+gainB}} and pays EUR {{number(dividend,2)}} at period-end. The index total return is closest to:"

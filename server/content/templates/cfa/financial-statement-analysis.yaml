@@ -17,7 +17,7 @@ templates:
   variantCount: 50
   parameters: {income: {min: 50, max: 120, step: 1}, interest: {min: 3, max: 9, step: 1}, shares: {min: 15, max: 30, step: 1}, converted: {min: 4, max: 8, step: 1}}
   derived: {eps: (income+interest*0.75)/(shares+converted)}
-  constraints: [eps < 0.97*income/shares]
+  constraints: [eps < 0.97*income/shares, 0.25*interest/(shares+converted) >= 0.035]
   example: {parameters: {income: 72, interest: 4, shares: 20, converted: 5}, expected: EUR 3.00}
   questions:
   - stem: "A company has net income of EUR {{income}} million and {{shares}} million shares. Bonds outstanding all year carry interest expense of EUR {{interest}} million and convert into {{converted}} million shares. The tax rate is 25%. Diluted EPS is closest to:"

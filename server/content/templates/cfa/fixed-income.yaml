@@ -19,7 +19,7 @@ templates:
   derived: {factor: (1+ytm/2)**(-2*years), price: coupon*(1-factor)/ytm+100*factor}
   example: {parameters: {coupon: 6, ytm: 0.04, years: 2}, expected: '103.81'}
   questions:
-  - stem: "A {{years}}-year bond has a {{number(coupon,2)}}% coupon rate, paid semiannually, and yields {{percent(ytm,1)}} on a semiannual bond basis. Its price per 100 of par is closest to:"
+  - stem: "A bond with {{years}} years to maturity has a coupon rate of {{number(coupon,2)}}%, paid semiannually, and yields {{percent(ytm,1)}} on a semiannual bond basis. Its price per 100 of par is closest to:"
     correct: '{{number(price,2)}}'
     distractors: ['{{number(100+(coupon/ytm-100)*(1-(1+ytm)**(-years)),2)}}', '{{number(100+(coupon/ytm-100)*(1-(1+ytm/2)**(-years)),2)}}', '{{number(price+coupon*(1-factor)/ytm,2)}}']
     explanation: Discount {{2*years}} coupons of {{number(coupon/2,3)}} and the principal at {{percent(ytm/2,2)}} per period to get **{{number(price,2)}}**. Annual inputs ignore that half of each year's coupon arrives six months earlier.
@@ -29,10 +29,10 @@ templates:
   variantCount: 50
   parameters: {price: {min: 55, max: 82, step: 0.5}, years: {min: 5, max: 10, step: 1}}
   derived: {zeroCouponYield: 2*((100/price)**(1/(2*years))-1)}
-  constraints: [zeroCouponYield > 0.03]
+  constraints: [zeroCouponYield > 0.035]
   example: {parameters: {price: 80, years: 5}, expected: 4.51%}
   questions:
-  - stem: "A {{years}}-year zero-coupon bond trades at {{number(price,2)}} per 100 of par. Its annual yield on a semiannual bond basis is closest to:"
+  - stem: "A zero-coupon bond with {{years}} years to maturity trades at {{number(price,2)}} per 100 of par. Its annual yield on a semiannual bond basis is closest to:"
     correct: '{{percent(zeroCouponYield,2)}}'
     distractors: ['{{percent((100/price)**(1/years)-1,2)}}', '{{percent(zeroCouponYield/2,2)}}', '{{percent((100/price-1)/years,2)}}']
     explanation: 2 × [(100/{{number(price,2)}})^(1/{{2*years}}) − 1] = **{{percent(zeroCouponYield,2)}}**. Using {{years}} annual periods gives the effective annual yield instead.
@@ -68,7 +68,7 @@ templates:
   derived: {currentYield: coupon/price}
   example: {parameters: {coupon: 4.5, price: 90, years: 5}, expected: 5.00%}
   questions:
-  - stem: "A {{years}}-year bond with a {{number(coupon,2)}}% coupon rate, paid semiannually, has a flat price of {{number(price,2)}}. Its current yield is closest to:"
+  - stem: "A bond with {{years}} years to maturity and a coupon rate of {{number(coupon,2)}}%, paid semiannually, has a flat price of {{number(price,2)}}. Its current yield is closest to:"
     correct: '{{percent(currentYield,2)}}'
     distractors: ['{{percent(coupon/100,2)}}', '{{percent(currentYield/2,2)}}', '{{percent((coupon+(100-price)/years)/price,2)}}']
     explanation: Current yield = {{number(coupon,2)}} / {{number(price,2)}} = **{{percent(currentYield,2)}}**. Adding the yearly amortization of the discount gives the simple yield.
@@ -152,7 +152,7 @@ templates:
   derived: {price: coupon/(1+s1)+coupon/(1+s2)**2+(100+coupon)/(1+s3)**3, average: (s1+s2+s3)/3}
   example: {parameters: {coupon: 5, s1: 0.02, s2: 0.03, s3: 0.05}, expected: '100.32'}
   questions:
-  - stem: "The one-, two- and three-year spot rates are {{percent(s1,1)}}, {{percent(s2,1)}} and {{percent(s3,1)}}, compounded annually. The price per 100 of a three-year bond with a {{number(coupon,2)}}% annual coupon is closest to:"
+  - stem: "The one-, two- and three-year spot rates are {{percent(s1,1)}}, {{percent(s2,1)}} and {{percent(s3,1)}}, compounded annually. The price per 100 of a three-year bond with an annual coupon of {{number(coupon,2)}}% is closest to:"
     correct: '{{number(price,2)}}'
     distractors: ['{{number(100+(coupon/s3-100)*(1-(1+s3)**(-3)),2)}}', '{{number(100+(coupon/average-100)*(1-(1+average)**(-3)),2)}}', '{{number(coupon/(1+s1)+coupon/(1+s2)+(100+coupon)/(1+s3),2)}}']
     explanation: "{{number(coupon,2)}}/{{number(1+s1,3)}} + {{number(coupon,2)}}/{{number(1+s2,3)}}² + {{number(100+coupon,2)}}/{{number(1+s3,3)}}³ = **{{number(price,2)}}**. Using the three-year rate throughout undervalues the early coupons."
@@ -162,6 +162,7 @@ templates:
   variantCount: 50
   parameters: {s1: {min: 0.01, max: 0.03, step: 0.001}, s2: {min: 0.04, max: 0.06, step: 0.001}}
   derived: {d1: 1/(1+s1), d2: 1/(1+s2)**2, parRate: (1-d2)/(d1+d2)}
+  constraints: [s2-parRate > 0.0003]
   example: {parameters: {s1: 0.02, s2: 0.05}, expected: 4.93%}
   questions:
   - stem: "The one- and two-year spot rates are {{percent(s1,1)}} and {{percent(s2,1)}}, compounded annually. The two-year annual-pay par rate is closest to:"
@@ -176,7 +177,7 @@ templates:
   derived: {pv1: coupon/(1+ytm), pv2: coupon/(1+ytm)**2, pv3: (100+coupon)/(1+ytm)**3, macaulayDuration: (pv1+2*pv2+3*pv3)/(pv1+pv2+pv3)}
   example: {parameters: {coupon: 10, ytm: 0.1}, expected: 2.736 years}
   questions:
-  - stem: "A three-year bond pays a {{number(coupon,2)}}% annual coupon and yields {{percent(ytm,1)}}. Its Macaulay duration is closest to:"
+  - stem: "A three-year bond pays an annual coupon of {{number(coupon,2)}}% and yields {{percent(ytm,1)}}. Its Macaulay duration is closest to:"
     correct: '{{number(macaulayDuration,3)}} years'
     distractors: ['{{number(macaulayDuration/(1+ytm),3)}} years', '{{number((6*coupon+300)/(3*coupon+100),3)}} years', '{{number(3,3)}} years']
     explanation: Weight each date by its present value. (1 × {{number(pv1,3)}} + 2 × {{number(pv2,3)}} + 3 × {{number(pv3,3)}}) / {{number(pv1+pv2+pv3,3)}} = **{{number(macaulayDuration,3)}} years**. Dividing by one plus the yield gives modified duration.
@@ -272,7 +273,7 @@ templates:
   derived: {total: 100+coupon*((1+reinvestment)**years-1)/reinvestment, horizonYield: (total/100)**(1/years)-1}
   example: {parameters: {coupon: 10, reinvestment: 0.02, years: 3}, expected: 9.31%}
   questions:
-  - stem: "An investor buys a {{years}}-year bond with a {{number(coupon,2)}}% annual coupon at par, holds it to maturity and reinvests the coupons at {{percent(reinvestment,1)}}. The annual realized return is closest to:"
+  - stem: "An investor pays par for a bond with {{years}} years to maturity and an annual coupon of {{number(coupon,2)}}%, holds it to maturity and reinvests the coupons at {{percent(reinvestment,1)}}. The annual realized return is closest to:"
     correct: '{{percent(horizonYield,2)}}'
     distractors: ['{{percent(coupon/100,2)}}', '{{percent((1+coupon*years/100)**(1/years)-1,2)}}', '{{percent((total/100-1)/years,2)}}']
     explanation: Principal and reinvested coupons total {{number(total,3)}}, and ({{number(total,3)}}/100)^(1/{{years}}) − 1 = **{{percent(horizonYield,2)}}**. The yield at purchase is earned only if coupons are reinvested at that yield.

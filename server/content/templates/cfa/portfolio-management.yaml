@@ -102,6 +102,7 @@ templates:
   variantCount: 50
   parameters: {weightA: {min: 0.4, max: 0.6, step: 0.05}, weightB: {min: 0.15, max: 0.3, step: 0.05}, betaA: {min: 1.1, max: 1.7, step: 0.1}, betaB: {min: 0.5, max: 0.9, step: 0.1}}
   derived: {beta: weightA*betaA+weightB*betaB}
+  constraints: ['abs(beta-(betaA+betaB)/3) > 0.02']
   example: {parameters: {weightA: 0.5, weightB: 0.3, betaA: 1.4, betaB: 0.8}, expected: '0.940'}
   questions:
   - stem: "A portfolio has {{percent(weightA,0)}} in a share with a beta of {{number(betaA,1)}}, {{percent(weightB,0)}} in a share with a beta of {{number(betaB,1)}} and the rest in the risk-free asset. Its beta is closest to:"
