@@ -80,7 +80,7 @@ func assignCardIDs(cards []content.CardInput, rows []spreadsheet.Row, stored []c
 		}
 	}
 	matchBy(func(front, back string) string { return front + "\x00" + back })
-	matchBy(func(front, _ string) string { return front })
+	matchBy(func(front, _ string) string { return foldTypography(front) })
 	for index := range cards {
 		if cards[index].ExternalID == "" {
 			cards[index].ExternalID = prefix + content.NewExternalID()

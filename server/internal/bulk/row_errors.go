@@ -2,11 +2,7 @@ package bulk
 
 import (
 	"cmp"
-	"crypto/sha256"
-	"encoding/hex"
-	"fmt"
 	"slices"
-	"strings"
 
 	"jalon.app/server/internal/api"
 	"jalon.app/server/internal/content"
@@ -96,27 +92,4 @@ func (errs *rowErrors) buildReport(counts content.Counts) api.ImportReport {
 		RowCount: len(errs.table.Rows), CreatedCount: counts.Created, UpdatedCount: counts.Updated, UnchangedCount: counts.Unchanged,
 		ErrorCount: len(errs.invalidCells), Errors: errs.reported, IgnoredColumns: errs.table.IgnoredHeaders,
 	}
-}
-
-// rowNumbersByID holds the first row of each identity.
-type rowNumbersByID map[string]int
-
-// checkUnique reports row if an earlier row has the same identity.
-func (numbers rowNumbersByID) checkUnique(row spreadsheet.Row, identity string, errs *rowErrors) {
-	firstNumber, exists := numbers[identity]
-	if !exists {
-		numbers[identity] = row.Number
-		return
-	}
-	rowError := api.ImportRowError{Code: api.ImportErrorCodeDuplicateRow, OtherRow: &firstNumber, Detail: fmt.Sprintf("repeats row %d", firstNumber)}
-	if row.Get("externalId") != "" {
-		rowError.Field = "externalId"
-	}
-	errs.record(row, rowError)
-}
-
-// deriveExternalID gives a row without an ID the same one at each import.
-func deriveExternalID(parts ...string) string {
-	digest := sha256.Sum256([]byte(strings.Join(parts, "\x00")))
-	return "import-" + hex.EncodeToString(digest[:10])
 }

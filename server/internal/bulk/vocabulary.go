@@ -1,13 +1,11 @@
 package bulk
 
 import (
-	"regexp"
+	"strconv"
+	"strings"
 
 	"jalon.app/server/internal/spreadsheet"
 )
-
-// wholeNumberPattern matches a digit as a spreadsheet can pad it, such as "05" or "5,00".
-var wholeNumberPattern = regexp.MustCompile(`^0*(\d)(?:[.,]0+)?$`)
 
 // vocabulary maps the normalized spellings of an enum's values to those values.
 type vocabulary map[string]string
@@ -55,7 +53,12 @@ func newVocabulary(spellingsByValue map[string][]string) vocabulary {
 
 // resolve returns an unknown cell unchanged, for validation to refuse.
 func (values vocabulary) resolve(cell string) string {
-	if value, isKnown := values[spreadsheet.NormalizeName(wholeNumberPattern.ReplaceAllString(cell, "$1"))]; isKnown {
+	name := spreadsheet.NormalizeName(cell)
+	// A spreadsheet can write 5 as "05" or "5,00".
+	if number, err := strconv.ParseFloat(strings.Replace(cell, ",", ".", 1), 64); err == nil {
+		name = strconv.FormatFloat(number, 'g', -1, 64)
+	}
+	if value, isKnown := values[name]; isKnown {
 		return value
 	}
 	return cell

@@ -24,12 +24,10 @@ type ItemFilter struct {
 // IsListedSQL leaves out the questions that were removed from their group, which only past attempts need.
 const IsListedSQL = `(group_id IS NOT NULL OR part NOT IN ('3', '4', '6', '7'))`
 
-const matchesSearchSQL = `id IN (
-	SELECT id FROM questions WHERE search_words @@ search_prefix_query(@query) AND group_id IS NULL
-	UNION ALL
-	SELECT id FROM questions WHERE position = 1 AND group_id IN (
-		SELECT group_id FROM questions WHERE search_words @@ search_prefix_query(@query)
-		UNION ALL SELECT id FROM question_groups WHERE search_words @@ search_prefix_query(@query)))`
+// IS TRUE makes PostgreSQL hash the matches. As a join, it loops over them when statistics lag behind an import.
+const matchesSearchSQL = `(COALESCE(group_id, id) IN (
+	SELECT COALESCE(group_id, id) FROM questions WHERE search_words @@ search_prefix_query(@query)
+	UNION ALL SELECT id FROM question_groups WHERE search_words @@ search_prefix_query(@query))) IS TRUE`
 
 // Apply is a GORM scope over the questions table.
 func (filter ItemFilter) Apply(query *gorm.DB) *gorm.DB {

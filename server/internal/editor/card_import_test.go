@@ -121,3 +121,13 @@ func TestCardExportImportsUnchanged(t *testing.T) {
 func TestCardImportNeedsADeck(t *testing.T) {
 	newFixture(t).editor.Upload("/imports?kind=cards", "file", []byte("front,back\na,b")).RequireProblem(http.StatusUnprocessableEntity, "validationFailed")
 }
+
+func TestAutocorrectedFrontMatchesItsCard(t *testing.T) {
+	f := newFixture(t)
+	deckID := f.createDeck()
+	f.importCards(deckID, "front,back\nl'an prochain,next year\n")
+
+	report := f.importCards(deckID, "front,back\nl’an\u00a0prochain,next year\n")
+
+	assert.Equal(t, []int{0, 1, 0, 0}, listCounts(report))
+}

@@ -2,7 +2,6 @@ package editor_test
 
 import (
 	"net/http"
-	"os"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -10,7 +9,6 @@ import (
 
 	"jalon.app/server/internal/api"
 	"jalon.app/server/internal/content"
-	"jalon.app/server/internal/content/bank"
 	"jalon.app/server/internal/content/contenttest"
 )
 
@@ -100,17 +98,20 @@ func TestI5ExportedFormulaIsTextAndReimportsUnchanged(t *testing.T) {
 	assert.Equal(t, []int{0, 0, 1, 0}, listCounts(f.importFile("kind=questions", export)))
 }
 
-func TestBuiltInQuestionsExportAndImportUnchanged(t *testing.T) {
+func TestEveryPartExportsAndImportsUnchanged(t *testing.T) {
 	f := newFixture(t)
-	_, err := bank.Loader{DB: f.DB, Media: f.Media}.Load(t.Context(), os.DirFS("../../content"))
-	require.NoError(t, err)
-
-	for _, exam := range []string{"TOEIC", "CFA"} {
-		export := f.download("/exports?kind=questions&exam=" + exam)
-		t.Log(len(export))
-		report := f.importFile("kind=questions", export)
-		assert.Equal(t, []int{0, 0, report.RowCount, 0}, listCounts(report))
+	var batch content.Batch
+	for _, part := range []string{"1", "2", "5"} {
+		batch.Questions = append(batch.Questions, contenttest.NewQuestion("q"+part, content.ExamTOEIC, part))
 	}
+	for part, questionCount := range map[string]int{"3": 3, "4": 3, "6": 4, "7": 2} {
+		batch.Groups = append(batch.Groups, contenttest.NewGroup("g"+part, part, questionCount))
+	}
+	f.storeBatch(batch)
+
+	report := f.importFile("kind=questions", f.download("/exports?kind=questions"))
+
+	assert.Equal(t, []int{0, 0, 15, 0}, listCounts(report))
 }
 
 const offerFile = "Titre;Métier;Entreprise;Ville;Contrat;Description;Date de début\n" +

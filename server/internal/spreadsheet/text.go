@@ -28,7 +28,7 @@ func decodeText(content []byte) (string, error) {
 
 func readText(content []byte, schema Schema) (*Table, error) {
 	text, err := decodeText(content)
-	if err != nil || strings.ContainsRune(text[:min(len(text), encodingSampleSize)], 0) {
+	if err != nil {
 		return nil, errUnsupportedFile
 	}
 	if strings.TrimSpace(text) == "" {
@@ -46,6 +46,9 @@ func readText(content []byte, schema Schema) (*Table, error) {
 		if table != nil {
 			return table, readRecordsAfter(text, delimiter, headerNumber, table.appendRow)
 		}
+	}
+	if isBinary := strings.ContainsRune(text, 0); isBinary {
+		return nil, errUnsupportedFile
 	}
 	if firstLine, _, _ := strings.Cut(text, "\n"); schema.AcceptsAnki && len(search.closest.indexes) == 0 && strings.Contains(firstLine, "\t") {
 		return readAnki(text, newLegacyAnkiLayout(text), schema)

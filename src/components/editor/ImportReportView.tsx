@@ -61,7 +61,7 @@ export function ImportReportView({
               stats={(['created', 'updated', 'unchanged'] as const).map(
                 name => ({
                   value: formatNumber(report[`${name}Count`]),
-                  label: t(`import.${name}`),
+                  label: t(`import.${name}`, { count: report[`${name}Count`] }),
                 }),
               )}
             />

@@ -34,7 +34,7 @@ export function UploadButton({
     >
       <Button
         small
-        variant="tonal"
+        variant="outline"
         icon={kind === 'image' ? ImagePlus : Mic}
         label={label}
         loading={upload.isPending}

@@ -17,6 +17,8 @@ import { resolveMediaUrl, uploadFile, uploadMedia } from '../../services/media';
 import { getSessionToken } from '../../store/session';
 import type { QuestionFilters } from './useEditorQuestions';
 
+export const MEDIA_UPLOAD_KEY = ['editorMediaUpload'];
+
 export interface FileTarget {
   kind: Schemas['ImportFileKind'];
   deckId?: string;
@@ -79,8 +81,6 @@ export function usePickAndUpload(
   });
   return { ...mutation, progress };
 }
-
-export const MEDIA_UPLOAD_KEY = ['editorMediaUpload'];
 
 async function shareCsv({ source, ...target }: CsvRequest): Promise<void> {
   if (!onlineManager.isOnline()) {

@@ -14,7 +14,7 @@ import type { ScreenMap } from '../types';
 
 export type EditorParamList = {
   EditorConsole: undefined;
-  EditorQuestions: { state?: Schemas['QuestionItemState'] } | undefined;
+  EditorQuestions: undefined;
   EditorQuestionForm: { questionId?: string; part?: string } | undefined;
   EditorSubjects: undefined;
   EditorSubject: { subjectId: string };

@@ -1,5 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListEmptyState } from '../../components/editor/ListEmptyState';
@@ -30,13 +32,10 @@ import { spacing } from '../../theme';
 
 export function QuestionListScreen({
   navigation,
-  route,
 }: ScreenProps<'EditorQuestions'>) {
   const { t } = useTranslation(['editor', 'common']);
   const [searchText, setSearchText] = useState('');
-  const [scope, setScope] = useState<QuestionFilters>({
-    state: route.params?.state,
-  });
+  const [scope, setScope] = useState<QuestionFilters>({});
   const filters = { ...scope, query: useDebouncedValue(searchText.trim()) };
   const { query, items, firstPage } = useQuestionItems(filters);
   const { selection, setSelection, toggleItem } = useSelection(
@@ -127,6 +126,7 @@ export function QuestionListScreen({
             actionLabel={
               selection ? t('common:actions.cancel') : t('questions.select')
             }
+            actionIcon={selection ? X : ListChecks}
             onAction={() => setSelection(selection ? undefined : [])}
           />
         )}

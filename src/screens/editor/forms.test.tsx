@@ -145,6 +145,6 @@ test('a card saved offline keeps its text', async () => {
   fireEvent.changeText(screen.getByDisplayValue('louer'), 'embaucher');
   pressButton('Save');
 
-  await screen.findByText(/connection is/);
+  await screen.findByText('This needs a connection.');
   expect(screen.getByDisplayValue('embaucher')).toBeTruthy();
 });
