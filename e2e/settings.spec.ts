@@ -35,6 +35,7 @@ test('acceptance 12: deletion signs every phone out, and signing in reports the 
     .getByRole('textbox', { name: 'E-mail address' })
     .fill(student.user.email);
   await getButton(page, 'Send my code').click();
+  await expect(page.getByLabel('6-digit code')).toBeVisible();
   await page
     .getByLabel('6-digit code')
     .fill(await inbox.getCode(student.user.email));
@@ -53,6 +54,7 @@ test('the public page deletes an account with a mailed code', async ({
 
   await page.getByLabel('E-mail address of the account').fill(user.email);
   await getButton(page, 'Send me a code').click();
+  await expect(page.getByLabel('6-digit code')).toBeVisible();
   await page.getByLabel('6-digit code').fill(await inbox.getCode(user.email));
   await getButton(page, 'Delete my account').click();
 
