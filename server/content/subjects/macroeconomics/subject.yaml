@@ -1,0 +1,4 @@
+id: macroeconomics
+name: Macroéconomie
+order: 6
+icon: globe
