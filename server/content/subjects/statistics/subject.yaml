@@ -1,0 +1,4 @@
+id: statistics
+name: Statistiques et probabilités
+order: 7
+icon: sigma
