@@ -35,7 +35,7 @@ templates:
           - Please _____ the report in one paragraph. | summarize | resume | retire | rehearse | résumer
           - Ms. Blum plans to _____ at sixty-five and live on her pension. | retire | retreat | retrieve | retain | prendre sa retraite
           - Ms. Lopez will _____ for the position of editor. | apply | postulate | candidate | demand | postuler
-          - All trainees _____ the exam, but only half passed. | took | presented | made | assisted | passer un examen
+          - All trainees _____ the exam, but only half passed. | took | presented | made | assisted | a passé (un examen)
           - Let me _____ you to my colleague, Mr. Fox. | introduce | represent | meet | know | présenter quelqu’un
           - Buying in bulk will help us _____ money. | save | economy | rescue | guard | économiser
     questions:
@@ -172,7 +172,7 @@ templates:
           - Tickets must be paid for in _____. | advance | ahead | early | forward | in advance (à l’avance)
           - Ms. Dale is in _____ of the night shift. | charge | responsibility | duty | head | in charge of (responsable de)
           - The elevator is out of _____ until Monday. | order | function | march | run | out of order (en panne)
-          - The parcel was sent to Leeds by _____ instead of York. | mistake | fault | wrong | false | by mistake (par erreur)
+          - The parcel was sent to the wrong address by _____. | mistake | fault | wrong | false | by mistake (par erreur)
           - The shop is closed until further _____. | notice | news | advice | signal | until further notice (jusqu’à nouvel ordre)
           - The tower was finished ahead of _____. | schedule | agenda | calendar | delay | ahead of schedule (en avance)
           - Samples are available on _____. | request | question | asking | claim | on request (sur demande)

@@ -123,13 +123,13 @@ templates:
         columns: [sentence, correct, distractor1, distractor2, distractor3, note]
         rows:
           - We look forward to _____ from you. | hearing | hear | heard | hears | look forward to
-          - The firm is committed to _____ waste. | reducing | reduce | reduced | reduction | be committed to
+          - The firm is committed to _____ its waste. | reducing | reduce | reduced | reduction | be committed to
           - Our nurses are used to _____ at night and rarely complain. | working | work | worked | works | be used to
           - Residents object to _____ for parking. | paying | pay | paid | pays | object to
-          - In addition to _____ bread, we make cakes. | baking | bake | baked | bakes | in addition to
+          - In addition to _____ our own bread, we make cakes. | baking | bake | baked | bakes | in addition to
           - Prior to _____ the plane, show your passport. | boarding | board | boarded | boards | prior to
-          - The charity is dedicated to _____ forests. | protecting | protect | protected | protection | be dedicated to
-          - When it comes to _____ contracts, ask Ms. Bell. | negotiating | negotiate | negotiated | negotiation | when it comes to
+          - The charity is dedicated to _____ the forest. | protecting | protect | protected | protection | be dedicated to
+          - When it comes to _____ a contract, ask Ms. Bell. | negotiating | negotiate | negotiated | negotiation | when it comes to
     questions:
       - stem: '{{item.sentence}}'
         correct: '{{item.correct}}'

@@ -54,7 +54,7 @@ templates:
         columns: [sentence, correct, distractor1, distractor2, distractor3, note]
         rows:
           - Unsold goods are stored in our _____. | warehouse | workforce | wholesale | warranty | entrepôt
-          - The blue model is currently out of _____. | stock | storage | shelf | reserve | stock
+          - 'The blue model is currently out of _____. | stock | stack | shelf | reserve | out of stock : épuisé'
           - A _____ of tiles is due to arrive on Monday. | shipment | shipyard | shipper | shipwreck | livraison
           - A _____ of steel has slowed production. | shortage | shortcut | shortness | shortlist | pénurie
           - The plant is running at full _____. | capacity | ability | quantity | aptitude | capacité
@@ -290,7 +290,7 @@ templates:
           - Electric bikes are in _____ demand. | high | tall | thick | long | in high demand (très demandé)
           - Safety is our _____ priority. | top | peak | summit | upper | top priority (priorité absolue)
           - The figure is only a _____ estimate. | rough | rude | harsh | tough | a rough estimate (une estimation grossière)
-          - Ms. Oka has a _____ interest in design. | keen | sharpened | pointed | spicy | a keen interest (un vif intérêt)
+          - Ms. Oka takes a _____ interest in design. | keen | heavy | tall | spicy | a keen interest (un vif intérêt)
     questions:
       - stem: '{{item.sentence}}'
         correct: '{{item.correct}}'
@@ -310,7 +310,7 @@ templates:
           - Read the _____ and conditions carefully. | terms | words | means | phrases | conditions
           - The carrier is not _____ for damage caused by poor packing. | liable | likely | reliable | able | responsable
           - Late delivery is a _____ of contract. | breach | break | crack | gap | violation
-          - 'The new law takes _____ on July 1. | effect | affect | force | result | effet (take effect : entrer en vigueur)'
+          - 'The new law takes _____ on July 1. | effect | affect | power | result | effet (take effect : entrer en vigueur)'
           - We will not _____ your data to anyone. | disclose | enclose | discover | dispose | divulguer
           - Once signed, the agreement is legally _____. | binding | bending | tying | bonding | contraignant
           - Photos may not be used without written _____. | consent | content | concern | consensus | accord

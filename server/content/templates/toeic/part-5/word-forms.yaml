@@ -35,7 +35,7 @@ templates:
           - The hotel has a _____ lobby. | spacious | spaciously | spaciousness | spaces
           - Sales showed a _____ increase in May. | significant | significantly | significance | signify
           - The museum received a _____ donation. | generous | generously | generosity | generousness
-          - Please provide an _____ estimate of the cost. | accurate | accurately | accuracy | accuracies
+          - Please provide an _____ estimate of the cost. | accurate | accurately | accuracies | inaccurately
           - The team found a _____ solution to the problem. | creative | creatively | create | creates
           - The launch was a _____ event. | memorable | memorably | memorize | memorizes
     questions:
@@ -105,7 +105,7 @@ templates:
           - The training proved very _____ to new staff. | useful | usefully | use | usefulness
           - Please stay _____ during the safety briefing. | attentive | attentively | attention | attend
           - Analysts remain _____ about next year. | optimistic | optimistically | optimism | optimize
-          - The applicant appeared quite _____ at the interview. | confident | confidently | confidence | confide
+          - The applicant seemed quite _____ at the interview. | confident | confidently | confidence | confide
           - Our schedule is fairly _____ this week. | flexible | flexibly | flexibility | flex
     questions:
       - stem: '{{item.sentence}}'

@@ -78,11 +78,11 @@ templates:
           - The project was (1) _____ by private donations. | funded | found | refunded | spent | financé
           - Local businesses (1) _____ most of the money. | donated | dominated | devised | deserved | donner
           - The work was completed within (1) _____. | budget | money | price | wealth | budget
-          - A state (1) _____ covered half of the cost. | grant | debt | fare | bill | subvention
+          - A state (1) _____ covered half of the cost. | grant | debt | fare | fine | subvention
       feature:
         columns: [said, option, link]
         rows:
-          - The wing contains a recording studio. (2) _____ | Local musicians can book it by the hour. | recording studio
+          - The wing contains a recording studio. (2) _____ | Local bands can use its microphones to make albums. | recording studio
           - The roof is covered with solar panels. (2) _____ | They will supply most of the building's power. | solar panels
           - One room displays historic maps of the town. (2) _____ | The oldest of them was drawn in 1790. | historic maps
           - There is a café beside the entrance. (2) _____ | Its drinks may be taken into the reading areas. | café

@@ -221,8 +221,8 @@ templates:
         rows:
           - The handle is held on by two screws. (2) _____ | These can work loose over time. | two screws
           - The lid does not always close fully. (2) _____ | Steam can escape through the resulting gap. | lid
-          - The automatic switch sometimes sticks. (2) _____ | When it does, the kettle fails to turn itself off. | switch
-          - The power cord is too thin. (2) _____ | Its wires may overheat as a result. | power cord
+          - The automatic switch sometimes sticks. (2) _____ | While stuck, it cannot turn the kettle off. | switch
+          - The power cord is too thin. (2) _____ | A thicker one is needed to carry the current safely. | power cord
       serial:
         columns: [said, correct, distractor1, distractor2, distractor3, note]
         rows:
@@ -280,7 +280,7 @@ templates:
         rows:
           - The work will take (1) _____ six weeks. | approximately | approvingly | closely | lately | environ
           - The closure is only (1) _____ and should end in March. | temporary | permanent | punctual | timely | provisoire
-          - The project is expected to (1) _____ six weeks. | last | pass | spend | endure | durer
+          - The project is expected to (1) _____ six weeks. | last | pass | spend | delay | durer
           - We will (1) _____ normal service in March. | resume | summarize | presume | consume | reprendre
       change:
         columns: [said, option, link]
@@ -371,7 +371,7 @@ templates:
           - We suggest booking well in (4) _____. | advance | ahead | early | front | in advance (à l’avance)
           - Reserve as soon as (4) _____. | possible | probable | capable | likely | as soon as possible (dès que possible)
           - We cannot always help at short (4) _____. | notice | news | warn | advice | at short notice (au pied levé)
-          - A small deposit will (4) _____ your date. | secure | insure | rescue | defend | secure a date (bloquer une date)
+          - A small deposit will (4) _____ your date. | secure | assist | rescue | defend | secure a date (bloquer une date)
     passage: |
       **Let Saffron Table cater your next event**
 

@@ -179,7 +179,7 @@ templates:
           - let the band know where to go | He can contact the musicians.
     passage: |
       **Nora Quinn (2:02 P.M.)**
-      Hi, both. I need an update on next Friday's dinner to {{occasion.said}}. Are we all set?
+      Hi, everyone. I need an update on next Friday's dinner to {{occasion.said}}. Are we all set?
 
       **Raj Patel (2:04 P.M.)**
       Not quite. The Orchid Room just called. They can't host us after all, because {{problem.said}}.
@@ -583,7 +583,7 @@ templates:
       visit:
         columns: [said, option]
         rows:
-          - go over last quarter's takings with me | To review sales figures
+          - go over last quarter's revenue with me | To review sales figures
           - show our store to the person who will replace her | To introduce her successor
           - make sure we're following the fire regulations | To carry out a safety check
           - ask some shoppers what they think of us | To gather customer feedback

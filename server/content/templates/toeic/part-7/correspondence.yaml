@@ -482,7 +482,7 @@ templates:
         columns: [said, option]
         rows:
           - has cut the waste it sends to landfill to almost nothing | For its environmental record
-          - takes on and trains twenty school leavers every year | For developing young workers
+          - takes on and trains twenty high school graduates every year | For developing young workers
           - now sells to customers in thirty countries | For its international success
           - has gone ten years without an accident | For its safety record
           - invented a tile that never becomes slippery | For an innovative product
