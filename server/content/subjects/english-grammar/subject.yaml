@@ -1,0 +1,4 @@
+id: english-grammar
+name: Grammaire anglaise
+order: 8
+icon: spellCheck
