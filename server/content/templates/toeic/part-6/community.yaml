@@ -357,7 +357,7 @@ templates:
         columns: [said, option, link]
         rows:
           - You would join a panel with two mayors. (2) _____ | Both of them lead large coastal cities. | two mayors
-          - You would give the closing speech. (2) _____ | It is traditionally the last event before we all leave. | closing speech
+          - You would give the closing speech. (2) _____ | This final address usually lasts forty minutes. | closing speech
           - You would run a workshop for students. (2) _____ | Most of them are in their final year of study. | students
           - You would lead a walk through the old port. (2) _____ | That district has recently been redeveloped. | old port
       expenses:

@@ -153,7 +153,7 @@ templates:
         rows:
           - It is available (2) _____ seven and ten. | between | among | from | during | fait la paire avec and
           - It is available (2) _____ seven to ten. | from | between | since | during | fait la paire avec to
-          - It starts an hour later (2) _____ Sundays. | on | in | at | to | précède un jour de la semaine
+          - It includes fresh waffles (2) _____ Sundays. | on | in | at | to | précède un jour de la semaine
           - It is included (2) _____ the price of your stay. | in | on | at | to | complète included
       service:
         columns: [said, option, link]

@@ -10,7 +10,7 @@ templates:
           - Next month, we (1) _____ to Harbor Plaza. | will move | moved | had moved | moving | Next month annonce un futur
           - Two days ago, we (1) _____ a lease at Harbor Plaza. | signed | have signed | sign | will sign | Ago impose le prétérit
           - We have therefore decided (1) _____ to Harbor Plaza. | to relocate | relocating | relocate | relocated | Decide est suivi de to
-          - Our headquarters will soon be (1) _____ to Harbor Plaza. | transferred | transferring | transfer | transfers | Le sujet subit l’action, au passif
+          - Our headquarters will soon be (1) _____ to Harbor Plaza. | relocated | relocation | relocate | relocates | Le sujet subit l’action, au passif
       packing:
         columns: [said, correct, distractor1, distractor2, distractor3]
         rows:
@@ -23,7 +23,7 @@ templates:
         rows:
           - Harbor Plaza has its own cafeteria. (3) _____ | It serves hot meals until two o'clock. | cafeteria
           - Harbor Plaza has an underground garage. (3) _____ | Drivers can request a space there starting Monday. | garage
-          - Harbor Plaza has a fitness room. (3) _____ | Its exercise machines are free for all tenants. | fitness room
+          - Harbor Plaza has a fitness room. (3) _____ | All tenants may work out in that room for free. | fitness room
           - Harbor Plaza has a rooftop garden. (3) _____ | Its trees provide welcome shade in summer. | rooftop garden
       closing:
         columns: [said, correct, distractor1, distractor2, distractor3, note]

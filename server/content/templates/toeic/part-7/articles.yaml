@@ -31,7 +31,7 @@ templates:
       difficulty:
         columns: [said, option]
         rows:
-          - finding skilled people willing to start at 4 A.M. | Recruiting staff
+          - finding skilled people willing to start at four in the morning | Recruiting staff
           - convincing a bank to lend her the money | Securing a loan
           - getting the town's approval for the building work | Obtaining permits
           - replacing the site's old pipes | Updating the plumbing
@@ -259,7 +259,7 @@ templates:
           - nobody asked for their opinion on the route | A lack of consultation
           - the last tram of the day will leave too early | The operating hours
     passage: |
-      **City to test new tram line**
+      **City to open new tram line**
 
       PORT ELLERY (September 8) — The city's long-awaited Green Line will carry its first passengers on October 1. The eleven-kilometer tram route will link the city center with {{destination.said}}, a trip that currently takes nearly an hour by bus.
 
@@ -467,7 +467,7 @@ templates:
       meeting:
         columns: [said, option]
         rows:
-          - for coffee and croissants at 8 A.M. | By attending a breakfast
+          - at 8 A.M. for coffee and croissants | By attending a breakfast
           - on screen from her home, to take your questions | By joining a video call
           - for our yearly five-kilometer run | By taking part in a race
           - as we plant trees in Miller Park | By helping with an outdoor project
@@ -608,7 +608,7 @@ templates:
         columns: [said, option]
         rows:
           - give the entrance a fresh coat of white | There is no time for painting.
-          - move all the shelves into a new layout | There is no time to rearrange furniture.
+          - move the sofas and desks in the staff room | There is no time to rearrange furniture.
           - count everything we have in stock | There is no time to take inventory.
           - put together a slide show about our year | There is no time to prepare a presentation.
           - dress the window mannequins for spring | There is no time to change a display.

@@ -128,7 +128,7 @@ templates:
           - our landlord has doubled what we pay for our warehouse | Rent has increased.
           - diesel for our trucks has risen sharply in price | Fuel costs more.
           - we have had to pay our workers more to keep them | Wages have increased.
-          - the government has put a new duty on imported paper | A tax has been introduced.
+          - the state has put a new levy on every sale of disposable packaging | A tax has been introduced.
       condition:
         columns: [said, option]
         rows:
@@ -419,7 +419,7 @@ templates:
       change:
         columns: [said, option]
         rows:
-          - the plane will now take off at 6:10 P.M. rather than 9:40 P.M. | The departure time
+          - the plane will now take off at 6:10 P.M., three hours earlier than planned | The departure time
           - you will now land briefly in the Azores on the way | The number of stops
           - you will now sit in 22C rather than 14A | His seat assignment
           - the service will now be flown by our partner, Lusavia | The airline operating the flight

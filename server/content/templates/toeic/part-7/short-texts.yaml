@@ -76,7 +76,7 @@ templates:
       Consider it done. I have nothing scheduled until eleven. Do you want me to sit in on the meeting as well?
 
       **Mina Park (9:18 A.M.)**
-      Thanks, but there's no need. It's only a first conversation, and I know their account well. I owe you a lunch!
+      Thanks, but there's no need. It's only a routine review, and I know their account well. I owe you a lunch!
 
       **Leo Brandt (9:19 A.M.)**
       I'll remember that. See you soon.

@@ -200,7 +200,7 @@ templates:
           - To buy a vehicle
         distractorsFrom: purpose.option
         explanation: Le texte dit **« {{purpose.said}} »**, ce que « {{purpose.option}} » reformule. « {{distractors[0]}} » reprend un mot du texte, mais ne répond pas à la question.
-      - stem: What daily rate did Ms. Denholm most likely pay?
+      - stem: What is the listed daily rate of the vehicle that Ms. Denholm most likely rented?
         correct: '{{need.option}}'
         distractorsFrom: need.option
         explanation: 'Croise l’e-mail et le tarif : **« {{need.said}} »** correspond à **« {{need.link}} »**, et son avis confirme qu’elle a eu ce véhicule. « {{distractors[0]}} » correspond à une autre ligne du document.'
