@@ -83,7 +83,7 @@ templates:
           - We apologize _____ the delay. | for | of | from | at | apologize for (s’excuser de)
           - Please respond _____ this message by noon. | to | at | on | for | respond to (répondre à)
           - Small firms will benefit _____ the tax cut. | from | of | to | on | benefit from (bénéficier de)
-          - The train arrives _____ platform six. | at | to | into | for | arrive at (arriver à)
+          - The train arrives _____ platform six. | at | to | of | for | arrive at (arriver à)
     questions:
       - stem: '{{item.sentence}}'
         correct: '{{item.correct}}'
