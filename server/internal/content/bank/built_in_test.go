@@ -65,6 +65,16 @@ func TestCorrectIndexIsBalancedInEachLargePart(t *testing.T) {
 	}
 }
 
+func TestSentencePositionOptionsKeepTheirNaturalOrder(t *testing.T) {
+	questions := groupQuestionsByPart(readBuiltIn(t).Items)["7"]
+	questions = slices.DeleteFunc(questions, func(question content.PromptInput) bool { return !slices.Contains(question.Options, "[1]") })
+
+	require.NotEmpty(t, questions)
+	for _, question := range questions {
+		assert.Equal(t, []string{"[1]", "[2]", "[3]", "[4]"}, question.Options, question.ExternalID)
+	}
+}
+
 func TestCorrectOptionIsNotTheLongestMuchMoreOftenThanChance(t *testing.T) {
 	for part, questions := range groupQuestionsByPart(readBuiltIn(t).Items) {
 		longestCount := 0

@@ -5,6 +5,7 @@ import (
 	"crypto/sha256"
 	"fmt"
 	"math/rand/v2"
+	"regexp"
 	"slices"
 	"strconv"
 	"strings"
@@ -62,6 +63,10 @@ func newItem(id, path string, class content.Classification, body template.Body) 
 
 // orderOptions derives the option order from itemID alone, so adding or removing an item reorders no other.
 func orderOptions(itemID string, questionIndex int, question template.Question) (options []string, correctIndex int) {
+	if positionMarkerPattern.MatchString(question.Correct) {
+		options = slices.Sorted(slices.Values(append(slices.Clone(question.Distractors), question.Correct)))
+		return options, slices.Index(options, question.Correct)
+	}
 	prefix := strings.TrimRight(itemID, "0123456789")
 	sequenceNumber, _ := strconv.Atoi(itemID[len(prefix):])
 	offset := max(sequenceNumber-1, 0)
@@ -73,6 +78,9 @@ func orderOptions(itemID string, questionIndex int, question template.Question) 
 	}
 	return slices.Insert(options, correctIndex, strings.TrimSpace(question.Correct)), correctIndex
 }
+
+// positionMarkerPattern matches an option of a sentence-position question, which keeps its natural order.
+var positionMarkerPattern = regexp.MustCompile(`^\[\d\]$`)
 
 func newRandom(id string, questionIndex, runIndex int) *rand.Rand {
 	return rand.New(rand.NewChaCha8(sha256.Sum256(fmt.Appendf(nil, "%s/%d/%d", id, questionIndex, runIndex))))

@@ -71,7 +71,7 @@ templates:
           - pour and decorate a bar of your own | Make a product
           - say hello to the woman who started the company | Meet the founder
           - see a short documentary about our growers | Watch a film
-          - get twenty percent off anything in our store | Shop at a discount
+          - buy anything in our store for twenty percent less | Shop at a discount
           - pose together for a souvenir picture | Take a group photograph
     script: |
       M: Hello, everyone, and welcome to the Delacourt Chocolate Factory. Every day, we make more than fifty thousand bars here, and over the next hour you're going to find out how we do it. Since this is a working plant, I need each of you to put on {{gear.said}}. You can hand them back to me when we're done. We're going to take a slightly different route than usual today, so our first stop will be {{first.said}}. And be sure to stay until the very end, because that's when you'll get to {{end.said}}.
@@ -416,7 +416,7 @@ templates:
         rows:
           - some actors are practicing their lines in there | A rehearsal is in progress.
           - the walls were painted this morning and are still wet | It has just been painted.
-          - the only person with a key is away today | It cannot be unlocked.
+          - the only person with a key is away | It cannot be unlocked.
           - we started late and have to make up twenty minutes | There is not enough time.
           - it holds just ten people, and there are thirty of you | The group is too large.
       chance:

@@ -382,7 +382,7 @@ templates:
           - everyone who travels will get a company credit card | Payment cards will be issued.
           - our team will be up on the sixth floor | A department will move.
           - outside examiners will be going through all our accounts | An audit will be conducted.
-          - someone else will handle claims, as I'm ending my career | The speaker will retire.
+          - someone else will handle claims, as I'm about to stop working for good | The speaker will retire.
     script: |
       M: Hi, Sandra, this is Luis in accounting. I'm processing the expense reports from your trip to Spain, and most of them are fine. However, I've had to put one on hold. It's the claim for {{expense.said}}. The difficulty is that {{issue.said}}. If we can get that settled by Wednesday, the money will be included in this month's paycheck. Otherwise, you'll have to wait a few more weeks. By the way, in case you haven't heard, starting in January {{news.said}}. Call me back at extension two fourteen.
     questions:
