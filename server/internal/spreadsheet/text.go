@@ -17,6 +17,7 @@ const encodingSampleSize = 2048
 var errStopScan = errors.New("stop scanning")
 
 // decodeText samples from the first non-ASCII byte, because DetermineEncoding reads only 1 KB.
+// A statistical detector is no substitute: it reads short UTF-8 files with one accent as Latin-1.
 func decodeText(content []byte) (string, error) {
 	start := max(0, slices.IndexFunc(content, func(value byte) bool { return value >= utf8.RuneSelf }))
 	// The padding protects a final multi-byte character, which DetermineEncoding would drop as truncated.
