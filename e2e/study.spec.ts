@@ -137,6 +137,35 @@ test('a downloaded subject is read and bookmarked after a restart offline', asyn
     .toMatchObject([{ title: noteTitle }]);
 });
 
+test('an image of a downloaded subject is shown after a restart offline', async ({
+  page,
+  device,
+  accounts,
+}) => {
+  const editor = await accounts.signIn('editor');
+  const { url } = await editor.api.upload('/media?visibility=public', {
+    name: 'chart.png',
+    mimeType: 'image/png',
+    buffer: await page.screenshot(),
+  });
+  const { name, noteTitle } = await createSubject(accounts, {
+    noteBody: `Before the chart.\n\n![Chart](${url})`,
+  });
+  await device.open(await accounts.signUp());
+  await openSubject(page, name);
+  await getButton(page, `Download ${name}`).click();
+  await expect(page.getByText('Available offline')).toBeVisible();
+  await device.goOffline();
+  await device.restart();
+
+  await openSubject(page, name);
+  await getButton(page, noteTitle).click();
+
+  await expect(
+    page.getByRole('img', { name: 'Chart' }).locator('img'),
+  ).toHaveJSProperty('naturalWidth', 390);
+});
+
 test('Home resumes a note where it was left', async ({
   page,
   device,

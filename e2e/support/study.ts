@@ -22,7 +22,7 @@ export function createCards(count: number): CardText[] {
 /** Publishes a new subject with a note, its sheet and a deck titled "Vocabulaire". */
 export async function createSubject(
   accounts: Accounts,
-  { cards = CARDS } = {},
+  { cards = CARDS, noteBody = NOTE_BODY } = {},
 ) {
   const { api } = await accounts.signIn('editor');
   const createItem = async (path: string, body: object): Promise<string> =>
@@ -49,7 +49,7 @@ export async function createSubject(
     subjectId,
     kind: 'note',
     title: noteTitle,
-    bodyMarkdown: NOTE_BODY,
+    bodyMarkdown: noteBody,
     sheetId,
     deckId,
   });

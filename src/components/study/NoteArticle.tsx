@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useReadingPosition } from '../../hooks/study/useReadingPosition';
+import { useStoredImageUris } from '../../hooks/study/useStoredImageUris';
 import type { Schemas } from '../../services/apiTypes';
 import { spacing } from '../../theme';
 import { useFormat } from '../../utils/format';
@@ -14,6 +15,7 @@ export function NoteArticle({ note }: { note: Schemas['Note'] }): ReactElement {
   const { t } = useTranslation('study');
   const { formatDate } = useFormat();
   const scrollProps = useReadingPosition(note);
+  const imageUris = useStoredImageUris(note.subjectId);
   return (
     <ScrollView
       {...scrollProps}
@@ -32,7 +34,7 @@ export function NoteArticle({ note }: { note: Schemas['Note'] }): ReactElement {
           })}
         </Text>
       </Stack>
-      <NoteBody text={note.bodyMarkdown} />
+      <NoteBody text={note.bodyMarkdown} imageUris={imageUris} />
     </ScrollView>
   );
 }

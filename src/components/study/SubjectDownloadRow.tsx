@@ -21,6 +21,10 @@ interface SubjectDownloadRowProps {
   showsName?: boolean;
 }
 
+function showError(error: unknown): void {
+  showToast(describeError(error), { tone: 'danger' });
+}
+
 export function SubjectDownloadRow({
   subject: { id, name, noteCount, deckCount },
   showsName = false,
@@ -30,7 +34,7 @@ export function SubjectDownloadRow({
   const { data: download } = useQuery(createDownloadQuery(id));
   const { mutate: startDownload, isPending } = useMutation({
     mutationFn: () => downloadSubject(id),
-    onError: error => showToast(describeError(error), { tone: 'danger' }),
+    onError: showError,
   });
 
   async function confirmRemoval(): Promise<void> {
@@ -41,7 +45,7 @@ export function SubjectDownloadRow({
       destructive: true,
     });
     if (isConfirmed) {
-      removeSubjectDownload(id);
+      removeSubjectDownload(id).catch(showError);
     }
   }
 

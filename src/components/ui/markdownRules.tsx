@@ -76,6 +76,7 @@ function getColumnWeight(table: ASTNode, columnIndex: number): number {
 export function createMarkdownRules(
   styles: MarkdownStyles,
   variant: MarkdownVariant,
+  imageUris: Record<string, string> = {},
 ): RenderRules {
   function createBlockRule(
     styleName: 'blocks' | 'heading' | 'callout' | 'list' | 'table',
@@ -216,7 +217,11 @@ export function createMarkdownRules(
     image: (node: ASTNode) => (
       <RemoteImage
         key={node.key}
-        source={{ uri: resolveMediaUrl(node.attributes.src) }}
+        source={{
+          uri:
+            imageUris[node.attributes.src] ??
+            resolveMediaUrl(node.attributes.src),
+        }}
         label={node.attributes.alt}
         resizeMode="contain"
       />

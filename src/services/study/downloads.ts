@@ -3,6 +3,11 @@ import { queryClient } from '../queryClient';
 import { getServerNow } from '../serverClock';
 import { flushQueryCache } from '../session';
 import {
+  downloadNoteImage,
+  listNoteImageUrls,
+  removeNoteImages,
+} from './noteImages';
+import {
   bookmarksQuery,
   createCardsQuery,
   createNoteQuery,
@@ -22,6 +27,7 @@ export interface SubjectDownload {
   downloadedAtMs: number;
   noteIds: string[];
   deckIds: string[];
+  imageUrls: string[];
   cardCount: number;
 }
 
@@ -33,7 +39,19 @@ export function createDownloadQuery(subjectId: string) {
   });
 }
 
-/** Stores a subject's notes, sheets and cards, and the user's schedules. */
+async function mapInBatches<Item, Result>(
+  items: Item[],
+  fetchItem: (item: Item) => Promise<Result>,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (let start = 0; start < items.length; start += PARALLEL_REQUEST_COUNT) {
+    const batch = items.slice(start, start + PARALLEL_REQUEST_COUNT);
+    results.push(...(await Promise.all(batch.map(item => fetchItem(item)))));
+  }
+  return results;
+}
+
+/** Stores a subject's notes, sheets, images and cards, and the user's schedules. */
 export async function downloadSubject(subjectId: string): Promise<void> {
   const [notes, allDecks] = await Promise.all([
     queryClient.fetchQuery({
@@ -45,39 +63,33 @@ export async function downloadSubject(subjectId: string): Promise<void> {
     queryClient.fetchQuery({ ...bookmarksQuery, ...DOWNLOAD_OPTIONS }),
   ]);
   const decks = allDecks.filter(deck => deck.subjectId === subjectId);
-  const requests = [
-    ...notes.map(
-      ({ id }) =>
-        () =>
-          queryClient.fetchQuery({
-            ...createNoteQuery(id),
-            ...DOWNLOAD_OPTIONS,
-          }),
-    ),
-    ...decks.map(
-      ({ id }) =>
-        () =>
-          queryClient.fetchQuery({
-            ...createCardsQuery(id),
-            ...DOWNLOAD_OPTIONS,
-          }),
-    ),
-  ];
-  while (requests.length > 0) {
-    const batch = requests.splice(0, PARALLEL_REQUEST_COUNT);
-    await Promise.all(batch.map(sendRequest => sendRequest()));
-  }
-  queryClient.setQueryData(createDownloadQuery(subjectId).queryKey, {
+  const fullNotes = await mapInBatches(notes, ({ id }) =>
+    queryClient.fetchQuery({ ...createNoteQuery(id), ...DOWNLOAD_OPTIONS }),
+  );
+  await mapInBatches(decks, ({ id }) =>
+    queryClient.fetchQuery({ ...createCardsQuery(id), ...DOWNLOAD_OPTIONS }),
+  );
+  const imageUrls = listNoteImageUrls(fullNotes);
+  await mapInBatches(imageUrls, url => downloadNoteImage(subjectId, url));
+
+  const { queryKey } = createDownloadQuery(subjectId);
+  const previousUrls = queryClient.getQueryData(queryKey)?.imageUrls ?? [];
+  await removeNoteImages(
+    subjectId,
+    previousUrls.filter(url => !imageUrls.includes(url)),
+  );
+  queryClient.setQueryData(queryKey, {
     downloadedAtMs: getServerNow(),
     noteIds: notes.map(({ id }) => id),
     deckIds: decks.map(({ id }) => id),
+    imageUrls,
     cardCount: decks.reduce((sum, deck) => sum + deck.cardCount, 0),
   });
   await flushQueryCache();
 }
 
-/** Frees a subject's notes and cards. Schedules and unsent reviews stay. */
-export function removeSubjectDownload(subjectId: string): void {
+/** Frees a subject's notes, images and cards. Schedules and unsent reviews stay. */
+export async function removeSubjectDownload(subjectId: string): Promise<void> {
   const { queryKey } = createDownloadQuery(subjectId);
   const download = queryClient.getQueryData(queryKey);
   queryClient.setQueryData(queryKey, null);
@@ -87,6 +99,7 @@ export function removeSubjectDownload(subjectId: string): void {
   download?.deckIds.forEach(id =>
     queryClient.removeQueries({ queryKey: createCardsQuery(id).queryKey }),
   );
+  await removeNoteImages(subjectId, download?.imageUrls ?? []);
 }
 
 /** Downloads again each subject whose download is over a week old. */

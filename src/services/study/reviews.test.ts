@@ -198,7 +198,7 @@ test('removing a download frees its cards', async () => {
   await downloadSubject(subject.id);
   platform.connectivity.setOnline(false);
 
-  removeSubjectDownload(subject.id);
+  await removeSubjectDownload(subject.id);
 
   await expect(loadStudyItems({ deckId: deck.id })).rejects.toMatchObject({
     code: 'offline',
