@@ -33,3 +33,19 @@ test.each([
     plainText: text,
   });
 });
+
+test.each(['1\u202F210\u202F€', '12,68\u202F%', '25\u202F000'])(
+  'the amount %s is highlighted whole',
+  amount => {
+    expect(splitHighlight(`Environ ${amount}`, 'lastWord')).toMatchObject({
+      highlight: amount,
+    });
+  },
+);
+
+test.each(['V₀ × (1 + t)ⁿ', 'Taux annuel / 12'])(
+  'the formula %s has no highlight',
+  formula => {
+    expect(splitHighlight(formula, 'lastWord')).toBeNull();
+  },
+);
