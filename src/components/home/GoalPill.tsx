@@ -50,19 +50,14 @@ export function GoalPill() {
           iconColor="onAccent"
         />
         <Stack flex={1} gap={0}>
-          <Text
-            variant="label"
-            weight="bold"
-            numberOfLines={1}
-            style={styles.title}
-          >
+          <Text variant="label" weight="bold" style={styles.title}>
             {t(`header.goal.${targetExam}`)}
           </Text>
           <Text
             variant="micro"
             weight="medium"
             color="textSecondary"
-            numberOfLines={1}
+            numberOfLines={2}
           >
             {studySummary}
           </Text>
@@ -90,10 +85,11 @@ const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: spacing.xs,
+    paddingVertical: spacing.xxs,
     paddingLeft: 5,
-    paddingRight: spacing.sm,
-    borderRadius: radius.full,
+    paddingRight: 10,
+    borderRadius: radius.banner,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,

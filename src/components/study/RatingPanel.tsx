@@ -31,7 +31,7 @@ export function RatingPanel({
 
   function formatInterval(dayCount: number): string {
     if (dayCount === 0) {
-      return t('interval.today');
+      return t('interval.soon');
     }
     if (dayCount < 100) {
       return t('interval.days', { count: dayCount });

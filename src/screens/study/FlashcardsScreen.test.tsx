@@ -30,7 +30,7 @@ test('a tap on the card shows its back and each rating’s interval', async () =
 
   expect(screen.getByRole('heading', { name: 'Back 0' })).toBeVisible();
   for (const name of [
-    'Again, Today',
+    'Again, Soon',
     'Hard, 5 days',
     'Good, 10 days',
     'Easy, 13 days',
