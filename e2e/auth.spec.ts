@@ -61,6 +61,21 @@ test('acceptance 1: a new user signs up, completes setup, and has streak 1 and e
   ).toBeVisible();
 });
 
+test('on a small phone, unaccepted terms are scrolled into view', async ({
+  page,
+  device,
+  accounts,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await device.open(await accounts.signInWithCode(createEmail()));
+  await page.getByLabel('Your name').fill('Inès Marchal');
+  await page.getByRole('radio', { name: 'Business school' }).click();
+
+  await page.getByRole('button', { name: 'Let’s go' }).click();
+
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});
+
 test('a passkey created at sign-up signs the user in again', async ({
   page,
   device,

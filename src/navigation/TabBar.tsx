@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, Pressable, Text } from '../components/ui';
+import { BottomFade, Icon, Pressable, Text } from '../components/ui';
 import { createStyles, durations, spacing } from '../theme';
 import { tabIcons } from './tabIcons';
 import type { TabParamList } from './types';
@@ -37,38 +37,45 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabParamList;
-        const isSelected = index === state.index;
-        return (
-          <Pressable
-            key={route.key}
-            role="tab"
-            aria-label={t(`tabs.${name}`)}
-            aria-selected={isSelected}
-            onPress={() => selectTab(index)}
-            style={styles.tab}
-          >
-            {isSelected ? (
-              <Animated.View
-                entering={FadeIn.duration(durations.tab)}
-                style={styles.selectedCircle}
-              >
-                <Icon icon={tabIcons[name]} size={24} color="onPrimaryAccent" />
-              </Animated.View>
-            ) : (
-              <>
-                <Icon icon={tabIcons[name]} size={22} color="textSecondary" />
-                <Text variant="micro" color="textSecondary" numberOfLines={1}>
-                  {t(`tabs.${name}`)}
-                </Text>
-              </>
-            )}
-          </Pressable>
-        );
-      })}
-    </View>
+    <>
+      <BottomFade height={bottom + TAB_BAR_HEIGHT} opaqueOffset={0.6} />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabParamList;
+          const isSelected = index === state.index;
+          return (
+            <Pressable
+              key={route.key}
+              role="tab"
+              aria-label={t(`tabs.${name}`)}
+              aria-selected={isSelected}
+              onPress={() => selectTab(index)}
+              style={styles.tab}
+            >
+              {isSelected ? (
+                <Animated.View
+                  entering={FadeIn.duration(durations.tab)}
+                  style={styles.selectedCircle}
+                >
+                  <Icon
+                    icon={tabIcons[name]}
+                    size={24}
+                    color="onPrimaryAccent"
+                  />
+                </Animated.View>
+              ) : (
+                <>
+                  <Icon icon={tabIcons[name]} size={22} color="textSecondary" />
+                  <Text variant="micro" color="textSecondary" numberOfLines={1}>
+                    {t(`tabs.${name}`)}
+                  </Text>
+                </>
+              )}
+            </Pressable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 

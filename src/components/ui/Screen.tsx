@@ -15,6 +15,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, spacing, useTheme } from '../../theme';
+import { BottomFade } from './BottomFade';
 import { GradientBackground } from './GradientBackground';
 import {
   ScreenBannerContext,
@@ -87,21 +88,29 @@ export function Screen({
       >
         {banner}
         {header ? <View style={styles.header}>{header}</View> : null}
-        {scroll ? (
-          <ScrollView
-            ref={scrollRef}
-            style={styles.fill}
-            contentContainerStyle={layout}
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <ScreenPaddingContext value={padding}>
-            <View style={[styles.fill, layout]}>{children}</View>
-          </ScreenPaddingContext>
-        )}
+        <View style={styles.fill}>
+          {scroll ? (
+            <ScrollView
+              ref={scrollRef}
+              style={styles.fill}
+              contentContainerStyle={layout}
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshControl}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <ScreenPaddingContext value={padding}>
+              <View style={[styles.fill, layout]}>{children}</View>
+            </ScreenPaddingContext>
+          )}
+          {footer && footerVariant === 'plain' ? (
+            <BottomFade
+              height={bottom}
+              color={background === 'flat' ? 'surfaceMuted' : 'background'}
+            />
+          ) : null}
+        </View>
         {footer ? (
           <View
             style={[

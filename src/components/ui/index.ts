@@ -1,6 +1,7 @@
 export * from './ActionSheet';
 export * from './Avatar';
 export * from './Badge';
+export * from './BottomFade';
 export * from './BottomSheet';
 export * from './Button';
 export * from './Calendar';

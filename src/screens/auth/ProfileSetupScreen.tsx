@@ -1,6 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { FormProvider, useForm } from 'react-hook-form';
+import { useRef } from 'react';
+import { FormProvider, useForm, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View, type ScrollView } from 'react-native';
 import { z } from 'zod';
 import { AuthErrorNotice } from '../../components/auth/AuthErrorNotice';
 import { AuthHeading } from '../../components/auth/AuthHeading';
@@ -40,9 +42,20 @@ export function ProfileSetupScreen() {
       acceptTerms: false,
     },
   });
-  const submit = form.handleSubmit(values =>
-    update.mutate({ ...values, language: getLanguage() }),
+  const scrollRef = useRef<ScrollView>(null);
+  const submit = form.handleSubmit(
+    values => update.mutate({ ...values, language: getLanguage() }),
+    scrollToError,
   );
+
+  // On a small phone, the terms and the first fields are not visible together.
+  function scrollToError({ acceptTerms, ...fieldErrors }: FieldErrors): void {
+    if (acceptTerms && Object.keys(fieldErrors).length === 0) {
+      scrollRef.current?.scrollToEnd();
+    } else {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  }
 
   async function leaveSetup(): Promise<void> {
     const isConfirmed = await confirm({
@@ -57,16 +70,12 @@ export function ProfileSetupScreen() {
 
   return (
     <Screen
-      gap={spacing.lg}
+      gap={spacing.md}
+      scrollRef={scrollRef}
       header={<ScreenHeader onBack={leaveSetup} />}
       footer={
         <>
           <AuthErrorNotice error={update.error} />
-          <FormCheckbox
-            control={form.control}
-            name="acceptTerms"
-            label={t('profile.acceptTerms')}
-          />
           <Button
             label={t('profile.submit')}
             loading={update.isPending}
@@ -76,11 +85,18 @@ export function ProfileSetupScreen() {
       }
     >
       <AuthHeading title={t('profile.title')} message={t('profile.message')} />
-      <Stack gap={0}>
+      <Stack gap={spacing.xxs}>
         <FormProvider {...form}>
           <ProfileFields />
         </FormProvider>
-        <LegalLinks />
+        <View>
+          <FormCheckbox
+            control={form.control}
+            name="acceptTerms"
+            label={t('profile.acceptTerms')}
+          />
+          <LegalLinks />
+        </View>
       </Stack>
     </Screen>
   );

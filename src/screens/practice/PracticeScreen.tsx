@@ -36,7 +36,6 @@ export function PracticeScreen({
   return (
     <Screen
       gap={spacing.sm}
-      footer={<StartButton request={request} />}
       header={
         <ScreenHeader
           largeTitle={t('picker.title')}
@@ -68,6 +67,7 @@ export function PracticeScreen({
         onChangeMode={choice.setMode}
         onChangeQuestionCount={choice.setQuestionCount}
       />
+      <StartButton request={request} />
       {progress && <RedoMistakesCard progress={progress} />}
       {isOnline && readySet}
     </Screen>
