@@ -2,9 +2,9 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import type { AnswerMap, Question } from '../../services/practice/attemptCache';
-import { createStyles, spacing, type ColorName } from '../../theme';
+import { createStyles, sizes, spacing, type ColorName } from '../../theme';
 import { Icon, Row, Stack, Text } from '../ui';
 
 type CellState = 'answered' | 'blank' | 'correct' | 'wrong';
@@ -22,6 +22,16 @@ const TEXT_COLORS: Record<CellState, ColorName> = {
   correct: 'success',
   wrong: 'danger',
 };
+
+const CELL_GAP = 7;
+
+/** Returns the width at which the most touch-sized cells fill a row of `rowWidth`. */
+function getCellWidth(rowWidth: number): number {
+  const columnCount = Math.floor(
+    (rowWidth + CELL_GAP) / (sizes.touchTarget + CELL_GAP),
+  );
+  return Math.floor((rowWidth + CELL_GAP) / columnCount) - CELL_GAP;
+}
 
 function getCellState(
   { correctIndex }: Question,
@@ -45,6 +55,9 @@ export function QuestionGrid({
 }: QuestionGridProps): ReactElement {
   const { t } = useTranslation('practice');
   const styles = useStyles();
+  const cellWidth = getCellWidth(
+    useWindowDimensions().width - 2 * spacing.screen,
+  );
   const isReview = questions[0].correctIndex !== undefined;
   const legendStates: (CellState | 'current')[] = isReview
     ? ['correct', 'wrong', 'blank']
@@ -67,7 +80,7 @@ export function QuestionGrid({
           </Text>
         </Row>
       </Row>
-      <Row wrap gap={7}>
+      <Row wrap gap={CELL_GAP}>
         {questions.map((question, index) => {
           const { chosenIndex, isFlagged } = answers[question.id] ?? {};
           const state = getCellState(question, chosenIndex);
@@ -86,6 +99,7 @@ export function QuestionGrid({
               onPress={() => onSelect(index)}
               style={({ pressed }) => [
                 styles.cell,
+                { width: cellWidth },
                 styles[state],
                 isCurrent && styles.current,
                 pressed && styles.pressed,
@@ -124,10 +138,8 @@ export function QuestionGrid({
   );
 }
 
-const useStyles = createStyles(({ colors, radius, sizes, isDark }) => ({
+const useStyles = createStyles(({ colors, radius, isDark }) => ({
   cell: {
-    // Seven cells and their six gaps fill the 350 points of a 390-point screen.
-    width: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

@@ -36,3 +36,10 @@ test('a table row with a missing cell renders', () => {
   render(<Markdown text={'| A | B |\n|-|-|\n| one |'} />);
   expect(screen.getByText('one')).toBeOnTheScreen();
 });
+
+test('an insertion point of a passage cannot be split across lines', () => {
+  render(<Markdown text="It closed. — [2] —. Shops suffered." />);
+  expect(
+    screen.getByText(/—\u202F\[2\]\u202F—/, { normalizer: text => text }),
+  ).toBeOnTheScreen();
+});

@@ -99,11 +99,17 @@ export function createMarkdownRules(
   }
 
   function renderFence(node: ASTNode & { sourceInfo?: string }): ReactNode {
+    const content = node.content.trimEnd();
+    const isFormula = node.sourceInfo?.trim() === 'formula';
+    // The gap between formulas tells them apart from the wrapped lines of a long one.
+    const paragraphs = isFormula ? content.split('\n') : [content];
     return (
       <View key={node.key} style={styles.fence}>
-        <Text style={node.sourceInfo?.trim() === 'formula' && styles.formula}>
-          {node.content.trimEnd()}
-        </Text>
+        {paragraphs.map((paragraph, index) => (
+          <Text key={index} style={isFormula && styles.formula}>
+            {paragraph}
+          </Text>
+        ))}
       </View>
     );
   }

@@ -20,6 +20,7 @@ export const useMarkdownStyles = createStyles(
     listItem: { flexDirection: 'row', gap: spacing.xs },
     listContent: { flex: 1, gap: spacing.xxs },
     fence: {
+      gap: spacing.xs,
       padding: spacing.md,
       borderRadius: radius.control,
       borderWidth: 1,
@@ -30,7 +31,7 @@ export const useMarkdownStyles = createStyles(
     formula: {
       fontFamily: 'System',
       fontSize: 17,
-      lineHeight: 28,
+      lineHeight: 24,
       fontWeight: '500',
       textAlign: 'center',
     },
