@@ -26,7 +26,7 @@ test('a new user sees a streak of 1 and the empty states', async () => {
   await renderApp();
 
   expect(await screen.findByLabelText('1 day in a row')).toBeVisible();
-  expect(screen.getByText('Take a timed exam')).toBeVisible();
+  expect(screen.getByText('Take a mock exam')).toBeVisible();
   expect(screen.getByText('No offers yet')).toBeVisible();
 });
 
