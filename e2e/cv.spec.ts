@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 
 import { expect, test } from './support';
 import { getButton, openCvTab, TYPICAL_CV } from './support/cvs';
+import { answerExamFor745 } from './support/practice';
 
 async function openCv(page: Page, title: string) {
   await openCvTab(page);
@@ -129,6 +130,27 @@ test('a CV created and edited offline is exported whole after a restart', async 
 
   expect((await readSharedPdf(page)).text).toMatch(
     /Written on the train.*MSc Finance/s,
+  );
+});
+
+test('the estimate of a timed exam is imported and printed as an estimate', async ({
+  page,
+  device,
+  accounts,
+}) => {
+  const student = await accounts.signUp();
+  const exam = await answerExamFor745(accounts, student);
+  await student.api.post(`/attempts/${exam.id}/submit`);
+  await student.api.post('/cvs', { ...TYPICAL_CV, language: 'en' });
+  await device.open(student);
+  await openCv(page, TYPICAL_CV.title);
+  await getButton(page, /^Languages/).click();
+
+  await getButton(page, 'Import').click();
+  await getButton(page, 'Preview').click();
+
+  expect((await readSharedPdf(page)).text).toMatch(
+    /745.*estimate|estimate.*745/i,
   );
 });
 

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { captureScreen, expect, test } from '../support';
 import { getButton, openCvTab, TYPICAL_CV } from '../support/cvs';
+import { answerExamFor745 } from '../support/practice';
 
 const LIST_PATTERN = '**/api/cvs';
 
@@ -48,13 +49,8 @@ test('a complete CV', async ({ page, device, accounts, t }) => {
     sections: [],
   });
   const { id } = await student.api.post('/cvs', TYPICAL_CV);
-  await page.route('**/api/progress/toeic-estimate', route =>
-    route.fulfill({
-      json: {
-        estimate: { scaledScore: 745, finishedAt: '2027-01-10T09:00:00Z' },
-      },
-    }),
-  );
+  const exam = await answerExamFor745(accounts, student);
+  await student.api.post(`/attempts/${exam.id}/submit`);
   await device.open(student);
   await openCvTab(page);
   await expect(getRow(page, TYPICAL_CV.title)).toBeVisible();

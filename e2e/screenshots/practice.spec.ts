@@ -50,9 +50,37 @@ test('picker and progress of a new user', async ({
   await captureScreen(page, 'practice-picker-offline');
 });
 
+test('loading and error states', async ({ page, device, accounts, t }) => {
+  const student = await accounts.signUp();
+  const set = await startSet(student, '5', 10);
+  const pattern = new RegExp(`/api/(progress|attempts/${set.id})`);
+
+  for (const state of ['loading', 'error']) {
+    await page.route(pattern, async route => {
+      if (state === 'error') {
+        await route.fulfill({ status: 500 });
+      }
+    });
+    const indicator =
+      state === 'error'
+        ? getButton(page, t('actions.retry'))
+        : page.getByLabel(t('states.loading')).last();
+    await device.open(student);
+    await page.getByText(t('home:slides.resume'), { exact: true }).click();
+    await expect(indicator).toBeVisible();
+    await captureScreen(page, `practice-question-${state}`);
+
+    await getButton(page, t('actions.close')).click();
+    await page.getByRole('tab', { name: t('shell:tabs.Practice') }).click();
+    await getButton(page, t('practice:progress.title')).click();
+    await expect(indicator).toBeVisible();
+    await captureScreen(page, `practice-progress-${state}`);
+  }
+});
+
 test('questions of a set', async ({ page, device, accounts, t }) => {
   const student = await accounts.signUp({ isPremium: true });
-  for (const part of ['1', '7', 'fixedIncome', '3']) {
+  for (const part of ['1', '6', '7', 'fixedIncome', '3']) {
     const [question] = (await startSet(student, part, 6)).questions;
     await device.open(student);
     await page.getByRole('tab', { name: t('shell:tabs.Practice') }).click();
