@@ -1,4 +1,4 @@
-// Captures the bundled content and a regular user's data, with no fixture. The README's images come from here.
+// Captures the bundled content and the data of a regular user, with no mocked response.
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
