@@ -14,12 +14,18 @@ import (
 	"jalon.app/server/internal/moderation"
 	"jalon.app/server/internal/notification"
 	"jalon.app/server/internal/problem"
+	"jalon.app/server/internal/quota"
 	"jalon.app/server/internal/realtime"
 )
 
 var (
 	errProfileIncomplete = problem.New(http.StatusForbidden, "profileIncomplete", "the caller needs a displayName and accepted terms to post")
 	errContentRemoved    = problem.New(http.StatusConflict, "contentRemoved", "an editor removed the item, so it cannot be edited")
+)
+
+var (
+	threadLimit = quota.DailyLimit{Kind: "threads", MaxCount: 50, ProblemCode: "tooManyThreads"}
+	postLimit   = quota.DailyLimit{Kind: "posts", MaxCount: 500, ProblemCode: "tooManyPosts"}
 )
 
 // Handler serves the forum. Every write locks the thread's row first, which keeps its counters exact.
@@ -37,11 +43,11 @@ func (h *Handler) publishThread(ctx context.Context, threadID uuid.UUID) {
 	h.Events.PublishToSubscribers(ctx, "threads/"+threadID.String())
 }
 
-// getPostingUser returns the caller, if allowed to publish text.
-func getPostingUser(ctx context.Context) (*account.User, error) {
+// authorizePosting returns the caller, if allowed to publish text, and counts the write toward limit.
+func (h *Handler) authorizePosting(ctx context.Context, limit quota.DailyLimit) (*account.User, error) {
 	user := account.GetCaller(ctx)
 	if user.DisplayName == "" || user.TermsAcceptedAt == nil {
 		return nil, errProfileIncomplete
 	}
-	return user, nil
+	return user, limit.CountWrite(ctx, h.DB, user.ID, h.Now())
 }

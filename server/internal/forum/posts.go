@@ -42,7 +42,7 @@ func (h *Handler) ListPosts(ctx context.Context, request api.ListPostsRequestObj
 
 // CreatePost replies to a visible thread.
 func (h *Handler) CreatePost(ctx context.Context, request api.CreatePostRequestObject) (api.CreatePostResponseObject, error) {
-	author, err := getPostingUser(ctx)
+	author, err := h.authorizePosting(ctx, postLimit)
 	if err != nil {
 		return nil, err
 	}

@@ -30,7 +30,7 @@ func (h *Handler) GetThread(ctx context.Context, request api.GetThreadRequestObj
 
 // CreateThread starts a thread.
 func (h *Handler) CreateThread(ctx context.Context, request api.CreateThreadRequestObject) (api.CreateThreadResponseObject, error) {
-	author, err := getPostingUser(ctx)
+	author, err := h.authorizePosting(ctx, threadLimit)
 	if err != nil {
 		return nil, err
 	}

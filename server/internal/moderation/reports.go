@@ -13,10 +13,13 @@ import (
 	"jalon.app/server/internal/account"
 	"jalon.app/server/internal/api"
 	"jalon.app/server/internal/database"
+	"jalon.app/server/internal/quota"
 )
 
 // hideThreshold is the number of distinct reporters that hides an item of a HideableTarget.
 const hideThreshold = 3
+
+var reportLimit = quota.DailyLimit{Kind: "reports", MaxCount: 100, ProblemCode: "tooManyReports"}
 
 type report struct {
 	ID         uuid.UUID
@@ -47,6 +50,9 @@ func (h *Handler) CreateReport(ctx context.Context, request api.CreateReportRequ
 	}
 	if result.RowsAffected == 0 {
 		return api.CreateReport204Response{}, nil
+	}
+	if err := reportLimit.CountWrite(ctx, h.DB, created.ReporterID, created.CreatedAt); err != nil {
+		return nil, err
 	}
 	if err := target.CheckReportable(ctx, created.TargetID, created.ReporterID); err != nil {
 		return nil, err

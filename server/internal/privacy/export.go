@@ -53,6 +53,7 @@ var exportedTables = []exportedTable{
 	{"messages", "from_id = @userID OR to_id = @userID", nil},
 	{"threads", "author_id = @userID", []string{"title_vector"}},
 	{"posts", "author_id = @userID", nil},
+	{"daily_write_counts", byUserID, nil},
 	{"thread_votes", byUserID, nil},
 	{"post_votes", byUserID, nil},
 	{"reports", "reporter_id = @userID", nil},

@@ -56,6 +56,7 @@ INSERT INTO thread_images SELECT id('thread'), id, 1 FROM media WHERE owner_id =
 INSERT INTO posts (id, thread_id, author_id, body, upvotes, created_at) VALUES
     (id('post'), id('other thread'), :user, 'Public reply', 0, now()),
     (id('other post'), id('other thread'), :other, 'Another reply', 1, now());
+INSERT INTO daily_write_counts VALUES (:user, 'threads', '2027-01-01', 1);
 INSERT INTO thread_votes VALUES (id('other thread'), :user);
 INSERT INTO post_votes VALUES (id('other post'), :user);
 
