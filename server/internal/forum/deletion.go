@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"jalon.app/server/internal/api"
+	"jalon.app/server/internal/media"
 	"jalon.app/server/internal/moderation"
 	"jalon.app/server/internal/notification"
 )
@@ -44,7 +45,7 @@ func deleteThreads(ctx context.Context, queue *moderation.Queue, condition strin
 	if err := db.Delete(&Thread{}, condition, value).Error; err != nil {
 		return fmt.Errorf("delete threads where %s for %s: %w", condition, value, err)
 	}
-	return deleteUnusedImages(ctx, queue.DB, mediaIDs)
+	return media.DeleteUnusedImages(ctx, queue.DB, mediaIDs)
 }
 
 // deletePosts deletes the posts that match condition, and updates their threads.

@@ -1,12 +1,14 @@
 package forum_test
 
 import (
+	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"jalon.app/server/internal/api"
+	"jalon.app/server/internal/apptest"
 	"jalon.app/server/internal/forum"
 	"jalon.app/server/internal/forum/forumtest"
 )
@@ -67,4 +69,37 @@ func TestEraseUserContentDeletesOnlyThatUsersThreadsAndPosts(t *testing.T) {
 	assert.Equal(t, []string{"Réviser le TOEIC"}, server.ListTitles(""))
 	assert.Equal(t, 1, forumtest.ReloadThread(server.Author, thread).ReplyCount)
 	assert.Equal(t, "À garder", forumtest.ListPosts(server.Author, thread)[0].Body)
+}
+
+func TestImagesOfADeletedThreadAreUnreachable(t *testing.T) {
+	t.Parallel()
+	server := forumtest.New(t)
+	imageURL := server.Author.UploadImage(api.MediaVisibilityPublic)
+
+	server.Author.Delete(forumtest.GetPath(server.CreateThread("Réviser le TOEIC", imageURL))).RequireSuccess()
+
+	server.Reader.Get(imageURL).RequireProblem(http.StatusNotFound, "notFound")
+}
+
+func TestImagesOfARemovedThreadAreUnreachable(t *testing.T) {
+	t.Parallel()
+	server := forumtest.New(t)
+	imageURL := server.Author.UploadImage(api.MediaVisibilityPublic)
+
+	server.SendDecision("thread", server.CreateThread("Sujet douteux", imageURL).ID, "remove", "Image choquante").RequireSuccess()
+
+	server.Reader.Get(imageURL).RequireProblem(http.StatusNotFound, "notFound")
+}
+
+func TestDeletingAThreadKeepsAnImageThatContentAdopted(t *testing.T) {
+	t.Parallel()
+	server := forumtest.New(t)
+	imageURL := server.Editor.UploadImage(api.MediaVisibilityPublic)
+	thread := apptest.Decode[api.Thread](server.Editor.Post("/threads", server.NewThreadInput("Nouvelle question", imageURL)))
+	_, err := server.Media.Adopt(t.Context(), server.Editor.User.ID, imageURL)
+	require.NoError(t, err)
+
+	server.Editor.Delete(forumtest.GetPath(thread)).RequireSuccess()
+
+	server.Reader.Get(imageURL).RequireSuccess()
 }

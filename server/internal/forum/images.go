@@ -27,7 +27,7 @@ func (h *Handler) replaceImages(ctx context.Context, thread *Thread, urls []stri
 			return fmt.Errorf("attach image %s to thread %s: %w", mediaID, thread.ID, err)
 		}
 	}
-	return deleteUnusedImages(ctx, h.DB, detachedIDs)
+	return media.DeleteUnusedImages(ctx, h.DB, detachedIDs)
 }
 
 // detachImages deletes the thread_images rows that match condition, and returns their media IDs.
@@ -43,15 +43,13 @@ func detachImages(ctx context.Context, db *database.DB, condition string, value 
 	return mediaIDs, nil
 }
 
-func deleteUnusedImages(ctx context.Context, db *database.DB, mediaIDs []uuid.UUID) error {
-	if len(mediaIDs) == 0 {
-		return nil
-	}
-	err := db.With(ctx).Delete(&media.Media{}, "id IN ? AND NOT EXISTS (SELECT FROM thread_images WHERE media_id = media.id)", mediaIDs).Error
+// deleteImages detaches the images of a thread, and deletes the files that nothing else shows.
+func (h *Handler) deleteImages(ctx context.Context, threadID uuid.UUID) error {
+	detachedIDs, err := detachImages(ctx, h.DB, "thread_id = ?", threadID)
 	if err != nil {
-		return fmt.Errorf("delete %d thread images: %w", len(mediaIDs), err)
+		return err
 	}
-	return nil
+	return media.DeleteUnusedImages(ctx, h.DB, detachedIDs)
 }
 
 // loadImageURLs returns the images of each thread, in order.

@@ -63,7 +63,7 @@ func (t Target) ApplyReportCount(ctx context.Context, id uuid.UUID, reportCount 
 	return t.setState(ctx, locked, api.ForumStateHidden, reportCount)
 }
 
-// ApplyDecision restores or removes an item, and resets its report count.
+// ApplyDecision restores or removes an item, and resets its report count. A removed thread loses its images.
 func (t Target) ApplyDecision(ctx context.Context, id uuid.UUID, decision api.ModerationDecisionType, _ string) error {
 	locked, err := t.lockItem(ctx, id)
 	switch {
@@ -111,6 +111,9 @@ func (t Target) setState(ctx context.Context, locked lockedItem, state api.Forum
 		return t.Forum.propagatePostChange(ctx, locked.thread, locked.post)
 	}
 	t.Forum.publishThread(ctx, locked.thread.ID)
+	if state == api.ForumStateRemoved {
+		return t.Forum.deleteImages(ctx, locked.thread.ID)
+	}
 	return nil
 }
 

@@ -10,6 +10,7 @@ import (
 	"jalon.app/server/internal/account"
 	"jalon.app/server/internal/api"
 	"jalon.app/server/internal/database"
+	"jalon.app/server/internal/media"
 	"jalon.app/server/internal/moderation"
 	"jalon.app/server/internal/pagination"
 )
@@ -85,8 +86,12 @@ func (h *Handler) submitListing(ctx context.Context, listing *Listing, input *ap
 	if err := h.Media.CheckOwnImages(ctx, "photoUrls", listing.PublisherID, api.MediaVisibilityPublic, details.PhotoURLs...); err != nil {
 		return err
 	}
+	previousPhotoIDs := media.ParseURLs(listing.PhotoURLs)
 	listing.Details, listing.State, listing.RejectionReason = details, api.HousingStatePending, ""
 	if err := h.saveListing(ctx, listing); err != nil {
+		return err
+	}
+	if err := media.DeleteUnusedImages(ctx, h.DB, previousPhotoIDs); err != nil {
 		return err
 	}
 	return h.ModerationQueue.Add(ctx, api.ModerationTargetTypeHousing, listing.ID, moderation.CausePending)

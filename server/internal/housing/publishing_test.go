@@ -157,3 +157,17 @@ func TestClosingAccountHidesItsListings(t *testing.T) {
 	assert.Empty(t, searchListings(f.Student, "").Items)
 	assert.Zero(t, f.CountRows("moderation_entries"))
 }
+
+func TestEditingDeletesOnlyThePhotosThatNoListingShows(t *testing.T) {
+	f := newFixture(t)
+	uploadPhoto := func() string { return f.Publisher.UploadImage(api.MediaVisibilityPublic) }
+	keptURL, sharedURL, removedURL := uploadPhoto(), uploadPhoto(), uploadPhoto()
+	f.CreateListing(apptest.Object{"photoUrls": []string{sharedURL}})
+	listing := f.CreateListing(apptest.Object{"photoUrls": []string{keptURL, sharedURL, removedURL}})
+
+	f.Publisher.Put(getPath(listing), housingtest.NewInput(apptest.Object{"photoUrls": []string{keptURL}})).RequireSuccess()
+
+	f.Student.Get(keptURL).RequireSuccess()
+	f.Student.Get(sharedURL).RequireSuccess()
+	f.Student.Get(removedURL).RequireProblem(http.StatusNotFound, "notFound")
+}

@@ -13,12 +13,7 @@ import (
 // Adopt makes the public files that ownerID uploaded among urls Jalon's own, so that they outlive that account.
 // It returns, by URL, every file of urls that is now Jalon's own.
 func (s *Service) Adopt(ctx context.Context, ownerID uuid.UUID, urls ...string) (map[string]Media, error) {
-	var ids []uuid.UUID
-	for _, url := range urls {
-		if id, isValid := ParseURL(url); isValid {
-			ids = append(ids, id)
-		}
-	}
+	ids := ParseURLs(urls)
 	filesByURL := map[string]Media{}
 	if len(ids) == 0 {
 		return filesByURL, nil

@@ -6,12 +6,29 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+
+	"jalon.app/server/internal/database"
 )
 
 // Delete removes files at once from the API. RemoveDeletedObjects later removes them from the store.
 func (s *Service) Delete(ctx context.Context, ids ...uuid.UUID) error {
 	if err := s.db.With(ctx).Delete(&Media{}, "id IN ?", ids).Error; err != nil {
 		return fmt.Errorf("delete media %v: %w", ids, err)
+	}
+	return nil
+}
+
+// DeleteUnusedImages deletes those of ids that no thread and no listing shows. Adopted files are kept.
+func DeleteUnusedImages(ctx context.Context, db *database.DB, ids []uuid.UUID) error {
+	if len(ids) == 0 {
+		return nil
+	}
+	err := db.With(ctx).Where("id IN ? AND owner_id IS NOT NULL", ids).
+		Where("NOT EXISTS (SELECT FROM thread_images WHERE media_id = media.id)").
+		Where("NOT EXISTS (SELECT FROM housing_listings WHERE publisher_id = media.owner_id AND CAST(? AS text) || media.id = ANY (photo_urls))", urlPrefix).
+		Delete(&Media{}).Error
+	if err != nil {
+		return fmt.Errorf("delete unused images among %v: %w", ids, err)
 	}
 	return nil
 }

@@ -37,5 +37,16 @@ func ParseURL(url string) (uuid.UUID, bool) {
 	return id, err == nil && url == GetURL(id)
 }
 
+// ParseURLs returns the IDs in those of urls that GetURL made.
+func ParseURLs(urls []string) []uuid.UUID {
+	var ids []uuid.UUID
+	for _, url := range urls {
+		if id, isValid := ParseURL(url); isValid {
+			ids = append(ids, id)
+		}
+	}
+	return ids
+}
+
 func getObjectKey(id uuid.UUID) string    { return "media/" + id.String() }
 func getThumbnailKey(id uuid.UUID) string { return "thumbnails/" + id.String() }
