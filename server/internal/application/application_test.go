@@ -5,6 +5,7 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -18,6 +19,7 @@ type fixture struct {
 	*apptest.Server
 	t                  *testing.T
 	recruiter, student *apptest.Client
+	offerID            uuid.UUID
 	offerPath, cvPath  string
 	input              apptest.Object
 }
@@ -27,7 +29,7 @@ func newFixture(t *testing.T) fixture {
 	f := fixture{Server: server, t: t, recruiter: server.NewUser(api.RoleRecruiter), student: server.NewStudent()}
 	offerID := offertest.Publish(server, f.recruiter, nil).ID
 	cvID := apptest.Decode[api.Cv](f.student.Post("/cvs", offertest.NewCVInput())).ID
-	f.offerPath, f.cvPath = "/offers/"+offerID.String(), "/cvs/"+cvID.String()
+	f.offerID, f.offerPath, f.cvPath = offerID, "/offers/"+offerID.String(), "/cvs/"+cvID.String()
 	f.input = apptest.Object{"offerId": offerID, "cvId": cvID, "message": "Bonjour"}
 	return f
 }
@@ -260,5 +262,24 @@ func TestClosingARecruitersAccountHidesTheOffersAndTellsTheApplicants(t *testing
 
 	assert.Empty(t, apptest.Decode[api.OfferPage](f.student.Get("/offers")).Items)
 	f.student.Get(f.offerPath).RequireProblem(http.StatusNotFound, "notFound")
+	assert.Equal(t, []string{"offerClosed"}, f.listNotifications(f.student))
+}
+
+func TestAnEditorsRemovalTellsTheApplicants(t *testing.T) {
+	f := newFixture(t)
+	f.sendApplication()
+
+	offertest.Decide(f.Server, f.offerID, "remove").RequireSuccess()
+
+	assert.Equal(t, []string{"offerClosed"}, f.listNotifications(f.student))
+}
+
+func TestRemovingAClosedOfferDoesNotTellTheApplicantsAgain(t *testing.T) {
+	f := newFixture(t)
+	f.sendApplication()
+	f.recruiter.Post(f.offerPath+"/close", nil).RequireSuccess()
+
+	offertest.Decide(f.Server, f.offerID, "remove").RequireSuccess()
+
 	assert.Equal(t, []string{"offerClosed"}, f.listNotifications(f.student))
 }

@@ -27,7 +27,7 @@ const (
 	KindApplication Kind = "application"
 	// KindApplicationStatus targets an application; Outcome is its new status.
 	KindApplicationStatus Kind = "applicationStatus"
-	// KindOfferClosed targets an application whose offer closed.
+	// KindOfferClosed targets an application whose offer was closed or removed.
 	KindOfferClosed Kind = "offerClosed"
 	// KindSavedSearchMatch targets a newly published offer.
 	KindSavedSearchMatch Kind = "savedSearchMatch"

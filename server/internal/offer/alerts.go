@@ -42,13 +42,13 @@ func (s *Service) SendAlerts(ctx context.Context) error {
 				SELECT user_id, offers.id, title,
 					row_number() OVER (PARTITION BY saved_searches.id ORDER BY published_at DESC, offers.id DESC) AS rank
 				FROM claimed
-				JOIN offers ON offers.id = offer_id AND state = 'published'
+				JOIN offers ON offers.id = offer_id AND `+isListed+`
 				JOIN saved_searches ON has_alerts AND search_vector @@ search_query
 					AND saved_searches.created_at <= published_at AND user_id <> recruiter_id
 				JOIN users ON users.id = user_id AND deletion_requested_at IS NULL
 			)
 			SELECT DISTINCT user_id, ?::text AS kind, 'offer' AS target_type, id AS target_id, title FROM matches WHERE rank <= ?`,
-			notification.KindSavedSearchMatch, maxAlertsPerRun).Scan(&notifications).Error
+			s.getToday(), notification.KindSavedSearchMatch, maxAlertsPerRun).Scan(&notifications).Error
 		if err != nil {
 			return fmt.Errorf("match new offers against saved searches: %w", err)
 		}

@@ -64,20 +64,26 @@ func (s *Service) announceClosing(ctx context.Context, closed []Offer) error {
 	for ownerID := range ownerIDs {
 		s.Events.PublishToUser(ctx, ownerID, "offers")
 	}
+	if err := s.notifyApplicants(ctx, ids...); err != nil {
+		return err
+	}
+	return s.ModerationQueue.Remove(ctx, api.ModerationTargetTypeOffer, ids...)
+}
+
+// notifyApplicants tells the applicants who still wait for an answer that their offer is over, once per application.
+func (s *Service) notifyApplicants(ctx context.Context, offerIDs ...uuid.UUID) error {
 	var notifications []notification.Notification
 	err := s.DB.With(ctx).Raw(`
 		SELECT user_id, ?::text AS kind, 'application' AS target_type, applications.id AS target_id, title
 		FROM applications JOIN offers ON offers.id = offer_id JOIN users ON users.id = user_id
-		WHERE offer_id IN ? AND status NOT IN ('rejected', 'withdrawn') AND deletion_requested_at IS NULL`,
-		notification.KindOfferClosed, ids).Scan(&notifications).Error
+		WHERE offer_id IN ? AND status NOT IN ('rejected', 'withdrawn') AND deletion_requested_at IS NULL
+			AND NOT EXISTS (SELECT FROM notifications WHERE target_id = applications.id AND kind = ?)`,
+		notification.KindOfferClosed, offerIDs, notification.KindOfferClosed).Scan(&notifications).Error
 	if err != nil {
-		return fmt.Errorf("list applicants of %d closed offers: %w", len(ids), err)
+		return fmt.Errorf("list applicants of %d offers: %w", len(offerIDs), err)
 	}
 	for _, created := range notifications {
 		s.Events.PublishToUser(ctx, created.UserID, "applications", "offers/detail")
 	}
-	if err := s.Notifications.Notify(ctx, notifications...); err != nil {
-		return err
-	}
-	return s.ModerationQueue.Remove(ctx, api.ModerationTargetTypeOffer, ids...)
+	return s.Notifications.Notify(ctx, notifications...)
 }

@@ -78,9 +78,9 @@ func (s *Service) planImport(ctx context.Context, editorID uuid.UUID, rows []Imp
 		if fields.isEqual(stored.Fields) {
 			continue
 		}
-		// Only a later expiry date reopens a closed offer.
+		// Only a later expiry date reopens a closed offer. It changes owner, because the previous one's account may have closed.
 		if stored.State == api.OfferStateClosed && stored.isPublic() && fields.ExpiresOn.After(stored.ExpiresOn) {
-			stored.State = api.OfferStatePublished
+			stored.State, stored.RecruiterID = api.OfferStatePublished, editorID
 		}
 		stored.Fields = fields
 		updated = append(updated, stored)

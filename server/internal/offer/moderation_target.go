@@ -60,6 +60,12 @@ func (t ModerationTarget) ApplyDecision(ctx context.Context, id uuid.UUID, decis
 		return nil
 	case decision == api.ModerationDecisionTypeReject && isPending, decision == api.ModerationDecisionTypeRemove && stored.isPublic():
 		stored.State, stored.RejectionReason = api.OfferStateRejected, reason
+		// A rejected edit can be corrected, so only a removal concerns the applicants.
+		if decision == api.ModerationDecisionTypeRemove {
+			if err := t.Offers.notifyApplicants(ctx, id); err != nil {
+				return err
+			}
+		}
 		return t.Offers.saveOffer(ctx, stored)
 	default:
 		return moderation.ErrDecisionNotApplicable
