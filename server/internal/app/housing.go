@@ -18,7 +18,7 @@ type housingRoutes struct {
 
 func (a *App) wireHousing() housingRoutes {
 	listings := &housing.Handler{DB: a.DB, Now: a.Now, Events: a.Events, Media: a.Media, ModerationQueue: a.ModerationQueue}
-	messages := &messaging.Handler{DB: a.DB, Now: a.Now, Events: a.Events}
+	messages := &messaging.Handler{DB: a.DB, Now: a.Now, Events: a.Events, ModerationQueue: a.ModerationQueue}
 	a.moderationTargets[api.ModerationTargetTypeHousing] = housing.ModerationTarget{Listings: listings}
 	a.moderationTargets[api.ModerationTargetTypeMessage] = messaging.ModerationTarget{Messages: messages}
 	a.homeSections = append(a.homeSections, messages.FillHome)

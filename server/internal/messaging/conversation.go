@@ -16,7 +16,8 @@ import (
 // conversationColumns fill a Conversation from the tables listing and participant, as @user sees it.
 const conversationColumns = `
 	listing.id AS listing_id, listing.publisher_id, listing.title, listing.city, listing.rent_euros,
-	listing.photo_urls[1] AS photo_url, listing.state = 'published' AS is_published, participant.id AS participant_id,
+	CASE WHEN listing.state IN ('published', 'closed') THEN listing.photo_urls[1] END AS photo_url,
+	listing.state = 'published' AS is_published, participant.id AS participant_id,
 	CASE WHEN participant.deletion_requested_at IS NULL THEN participant.display_name END AS participant_name,
 	CASE
 		WHEN EXISTS (SELECT FROM user_blocks WHERE blocker_id = @user AND blocked_id = participant.id) THEN 'blocked'

@@ -9,6 +9,7 @@ import (
 	"jalon.app/server/internal/api"
 	"jalon.app/server/internal/calendar"
 	"jalon.app/server/internal/database"
+	"jalon.app/server/internal/moderation"
 	"jalon.app/server/internal/realtime"
 )
 
@@ -17,9 +18,10 @@ const topic = "conversations"
 
 // Handler serves /messages and /conversations.
 type Handler struct {
-	DB     *database.DB
-	Now    calendar.Clock
-	Events *realtime.Hub
+	DB              *database.DB
+	Now             calendar.Clock
+	Events          *realtime.Hub
+	ModerationQueue *moderation.Queue
 }
 
 // Message is a row of messages.

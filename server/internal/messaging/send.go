@@ -14,6 +14,7 @@ import (
 	"jalon.app/server/internal/api"
 	"jalon.app/server/internal/database"
 	"jalon.app/server/internal/housing"
+	"jalon.app/server/internal/moderation"
 	"jalon.app/server/internal/problem"
 )
 
@@ -48,7 +49,16 @@ func (h *Handler) SendMessage(ctx context.Context, request api.SendMessageReques
 	if err := h.Deliver(ctx, &message); err != nil {
 		return nil, err
 	}
-	return api.SendMessage201JSONResponse(message.toAPI()), nil
+	return api.SendMessage201JSONResponse(message.toAPI()), h.queueIfBlocked(ctx, message)
+}
+
+// queueIfBlocked puts a message that holds a blocked term in the moderation queue. Like a reported one, it stays visible.
+func (h *Handler) queueIfBlocked(ctx context.Context, message Message) error {
+	terms, err := moderation.FindBlockedTerms(ctx, h.DB, message.Body)
+	if err != nil || len(terms) == 0 {
+		return err
+	}
+	return h.ModerationQueue.Add(ctx, api.ModerationTargetTypeMessage, message.ID, moderation.CauseBlockedTerm)
 }
 
 // Deliver sets the CreatedAt of message and puts it in both inboxes, in the transaction of ctx.

@@ -30,7 +30,9 @@ func (h *Handler) CreateModerationDecision(ctx context.Context, request api.Crea
 	if err := h.Queue.Remove(ctx, input.TargetType, input.TargetID); err != nil {
 		return nil, err
 	}
-	if item.AuthorID != nil {
+	// Only a message's recipient can report it, so announcing a dismissed report would identify the reporter.
+	isKeptMessage := input.TargetType == api.ModerationTargetTypeMessage && input.Decision == api.ModerationDecisionTypeRestore
+	if item.AuthorID != nil && !isKeptMessage {
 		err := h.Notifications.Notify(ctx, notification.Notification{
 			UserID: *item.AuthorID, Kind: notification.KindModerationDecision, TargetType: string(input.TargetType),
 			TargetID: item.ID, Title: item.Title, Outcome: string(input.Decision), Reason: reason,

@@ -15,7 +15,7 @@ sections:
       - We do not sell your data or track you in other apps. The only ads are our own promotions of Premium.
   - heading: Who sees it
     paragraphs:
-      - Other users see your name with your forum posts and messages. A recruiter sees the application and the CV that you send to their offer. Our editors see reported content and ads awaiting review.
+      - Other users see your name with your forum posts and messages. A recruiter sees the application and the CV that you send to their offer. Our editors see reported content, ads awaiting review, and the posts and messages in which an automatic check finds a blocked term.
       - Our hosting and e-mail providers process data on our behalf. When you subscribe, Apple or Google receives the identifier of your account, and handles the payment under its own policy.
   - heading: How long we keep it
     paragraphs:

@@ -15,7 +15,7 @@ sections:
       - Nous ne vendons pas tes données et ne te suivons pas dans d’autres applications. Les seules publicités sont nos propres annonces pour Premium.
   - heading: Qui y a accès
     paragraphs:
-      - Les autres membres voient ton nom avec tes contributions au forum et tes messages. Un recruteur voit la candidature et le CV que tu envoies à son offre. Notre équipe voit les contenus signalés et les annonces à valider.
+      - Les autres membres voient ton nom avec tes contributions au forum et tes messages. Un recruteur voit la candidature et le CV que tu envoies à son offre. Notre équipe voit les contenus signalés, les annonces à valider, ainsi que les contributions et messages où un contrôle automatique repère un terme bloqué.
       - Nos prestataires d’hébergement et d’envoi d’e-mails traitent les données pour notre compte. Quand tu t’abonnes, Apple ou Google reçoit l’identifiant de ton compte et traite le paiement selon sa propre politique.
   - heading: Combien de temps
     paragraphs:
