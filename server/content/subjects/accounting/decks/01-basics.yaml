@@ -130,7 +130,7 @@ cards:
   front: Compte 512
   back: Banques
 - id: card-41
-  front: Compte 512 créditeur
+  front: Que signifie un solde créditeur du compte 512 ?
   back: Un découvert bancaire
 - id: card-42
   front: La caisse peut-elle être créditrice ?

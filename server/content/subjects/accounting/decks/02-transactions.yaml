@@ -28,7 +28,7 @@ cards:
   front: TVA de 20 % contenue dans 180 € TTC
   back: 30 €
 - id: card-09
-  front: 'Collectée 3 000, déductible 1 800 : à payer'
+  front: 'TVA collectée 3 000, déductible 1 800 : TVA à décaisser'
   back: 1 200
 - id: card-10
   front: Compte 44571
@@ -47,7 +47,9 @@ cards:
   back: Crédit de TVA à reporter
 - id: card-15
   front: Exigibilité de la TVA sur les biens
-  back: En principe à la livraison
+  back: 'En principe à la livraison
+
+    Un acompte la rend exigible dès son encaissement.'
 - id: card-16
   front: Exigibilité de la TVA sur les services
   back: À l’encaissement, sauf option pour les débits
@@ -112,7 +114,7 @@ cards:
   front: Net financier
   back: Net commercial − escompte
 - id: card-37
-  front: 2 000 €, remises de 10 % puis de 5 %
+  front: '2 000 €, remises de 10 % puis de 5 % : net commercial'
   back: '1 710 €
 
     2 000 × 0,90 × 0,95'

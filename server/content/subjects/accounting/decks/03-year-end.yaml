@@ -23,7 +23,7 @@ cards:
   front: '15 000 € sur 5 ans : annuité linéaire'
   back: 3 000 €
 - id: card-08
-  front: 'Annuité de 4 000 €, service au 1er octobre : dotation au 31 décembre'
+  front: 'Annuité de 4 000 €, mise en service le 1er octobre : dotation au 31 décembre'
   back: '1 000 €
 
     4 000 × 3/12'
@@ -31,7 +31,7 @@ cards:
   front: VNC
   back: Valeur brute − amortissements − dépréciations
 - id: card-10
-  front: '10 000 € sur 5 ans : VNC après 3 ans'
+  front: '10 000 € amortis en linéaire sur 5 ans : VNC après 3 ans'
   back: 4 000 €
 - id: card-11
   front: Écriture d’une dotation aux amortissements
@@ -54,8 +54,10 @@ cards:
   front: Plus-value de cession
   back: Excédent du prix de vente sur la VNC
 - id: card-17
-  front: Bien vendu 7 000 €, VNC de 8 200 €
-  back: Moins-value de 1 200 €
+  front: 'Bien vendu 7 000 €, VNC de 8 200 € : résultat de cession'
+  back: 'Moins-value de 1 200 €
+
+    Le prix va en 757 et la VNC en 657.'
 - id: card-18
   front: 'Entretien courant : charge ou immobilisation ?'
   back: Une charge
@@ -110,7 +112,7 @@ cards:
   front: Place des charges constatées d’avance
   back: À l’actif
 - id: card-35
-  front: 'Loyer de 900 € pour décembre à février : part d’avance au 31 décembre'
+  front: 'Loyer total de 900 € pour décembre à février : part d’avance au 31 décembre'
   back: 600 €
 - id: card-36
   front: Dépréciation
@@ -131,8 +133,8 @@ cards:
   front: Base de dépréciation d’une créance
   back: Son montant hors taxes
 - id: card-42
-  front: Créance de 2 000 € HT, perte probable de 30 %
-  back: Dépréciation de 600 €
+  front: 'Créance de 2 000 € HT, perte probable de 30 % : dépréciation'
+  back: 600 €
 - id: card-43
   front: Provision de 5 000 € à ramener à 3 500 €
   back: Reprise de 1 500 €

@@ -234,6 +234,6 @@ cards:
   back: Je ne peux pas venir
 - id: card-50
   front: at short notice
-  back: 'Au dernier moment
+  back: 'Dans un délai très court
 
     Thanks for coming at short notice.'

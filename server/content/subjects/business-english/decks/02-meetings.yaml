@@ -67,7 +67,7 @@ cards:
   front: to reach an agreement
   back: Parvenir à un accord
 - id: card-16
-  front: to meet halfway
+  front: to meet someone halfway
   back: 'Couper la poire en deux
 
     Could you meet us halfway?'
@@ -208,7 +208,7 @@ cards:
     It takes roughly two weeks.'
 - id: card-48
   front: year on year
-  back: 'Par rapport à l’an dernier
+  back: 'Sur un an
 
     Sales are up 4% year on year.'
 - id: card-49

@@ -53,7 +53,7 @@ cards:
   front: Erreur, cause de nullité
   back: Méprise excusable sur une qualité essentielle
 - id: card-16
-  front: La simple erreur sur la valeur annule-t-elle ?
+  front: Une simple erreur sur la valeur annule-t-elle le contrat ?
   back: Non
 - id: card-17
   front: Dol
@@ -62,7 +62,7 @@ cards:
   front: Réticence dolosive
   back: Dissimulation intentionnelle d’une information déterminante
 - id: card-19
-  front: Violence
+  front: Violence, vice du consentement
   back: Contrainte qui fait craindre un mal considérable
 - id: card-20
   front: Nullité relative
@@ -77,7 +77,7 @@ cards:
   front: Confirmation
   back: Renonciation à invoquer une nullité relative
 - id: card-24
-  front: Prescription de droit commun
+  front: Délai de prescription de droit commun
   back: Cinq ans
 - id: card-25
   front: Clause réputée non écrite

@@ -115,8 +115,8 @@ cards:
   front: Naissance de la personnalité morale
   back: À l’immatriculation au RCS
 - id: card-38
-  front: Reprise des actes
-  back: La société assume les actes de sa formation
+  front: Reprise des actes d’une société en formation
+  back: La société immatriculée assume les actes passés pour elle
 - id: card-39
   front: SARL
   back: Société à responsabilité limitée
@@ -139,7 +139,7 @@ cards:
   front: Titres d’une SARL
   back: Des parts sociales
 - id: card-46
-  front: Une SAS peut-elle coter ses actions ?
+  front: Les actions d’une SAS peuvent-elles être cotées en Bourse ?
   back: Non
 - id: card-47
   front: Les deux organisations de la SA

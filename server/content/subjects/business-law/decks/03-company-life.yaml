@@ -38,7 +38,7 @@ cards:
   front: Gérant de SARL révoqué sans juste motif
   back: Il peut obtenir des dommages et intérêts
 - id: card-13
-  front: Qui fixe la révocation du président de SAS ?
+  front: Qui fixe les règles de révocation du président de SAS ?
   back: Les statuts
 - id: card-14
   front: Décision ordinaire

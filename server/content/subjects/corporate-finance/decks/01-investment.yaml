@@ -24,7 +24,7 @@ cards:
   front: Formule de la valeur actuelle
   back: Vₙ / (1 + t)ⁿ
 - id: card-07
-  front: 1 000 € placés 2 ans à 10 % composés
+  front: Valeur acquise de 1 000 € placés 2 ans à 10 % composés
   back: '1 210 €
 
     1 000 × 1,1²'
@@ -69,7 +69,7 @@ cards:
   back: Taux nominal − inflation
 - id: card-19
   front: Règle de 72
-  back: 'Un capital double en 72 / taux années environ
+  back: 'Temps de doublement ≈ 72 / taux en %
 
     À 6 %, il faut environ 12 ans.'
 - id: card-20
@@ -150,7 +150,7 @@ cards:
   front: Effet de l’amortissement sur les flux
   back: Il réduit l’impôt à payer
 - id: card-43
-  front: 'Dotation de 8 000 €, impôt de 25 % : économie'
+  front: 'Dotation de 8 000 €, impôt de 25 % : économie d’impôt'
   back: 2 000 €
 - id: card-44
   front: Les intérêts entrent-ils dans les flux du projet ?

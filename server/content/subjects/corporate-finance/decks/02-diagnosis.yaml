@@ -153,5 +153,5 @@ cards:
   front: Seuil de rentabilité
   back: Charges fixes / taux de marge sur coût variable
 - id: card-50
-  front: 'Charges fixes 80, taux de marge 40 % : seuil'
+  front: 'Charges fixes 80, taux de marge sur coût variable 40 % : seuil de rentabilité'
   back: 200 de chiffre d’affaires

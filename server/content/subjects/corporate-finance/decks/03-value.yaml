@@ -41,7 +41,7 @@ cards:
   front: CMPC
   back: Moyenne pondérée des coûts des fonds propres et de la dette
 - id: card-14
-  front: Pondérations du CMPC
+  front: Quelles valeurs pondèrent le CMPC ?
   back: Les valeurs de marché
 - id: card-15
   front: 'Moitié d’actions à 10 %, moitié de dette à 4 % net : CMPC'
@@ -88,7 +88,7 @@ cards:
   front: Valeur d’entreprise
   back: Valeur des capitaux propres + dette nette
 - id: card-29
-  front: 'Valeur d’entreprise 900, dette nette 250 : actions'
+  front: 'Valeur d’entreprise 900, dette nette 250 : valeur des actions'
   back: '650'
 - id: card-30
   front: Capitalisation boursière
@@ -103,7 +103,7 @@ cards:
   front: Valeur terminale
   back: Valeur des flux au-delà des prévisions
 - id: card-34
-  front: 'Flux de 60 dans un an, taux 8 %, g 2 % : valeur'
+  front: 'Flux perpétuel de 60 dans un an, taux 8 %, croissance 2 % : valeur actuelle'
   back: '1 000
 
     60 / 0,06'

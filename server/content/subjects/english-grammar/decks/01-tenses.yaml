@@ -7,12 +7,12 @@ cards:
 
     Le présent simple prend un -s à la troisième personne.'
 - id: card-02
-  front: He ___ law every evening. (study)
+  front: He ___ law every evening. (study, présent)
   back: 'studies
 
     Après une consonne, le y devient -ies.'
 - id: card-03
-  front: ___ your brother speak German?
+  front: ___ your brother speak German? (do, présent)
   back: Does
 - id: card-04
   front: Look! It ___. (snow)
@@ -76,7 +76,7 @@ cards:
 
     Pas de will dans une subordonnée de temps.'
 - id: card-17
-  front: By next June, she ___. (graduate)
+  front: By next June, she ___. (graduate, action achevée)
   back: will have graduated
 - id: card-18
   front: 'Traduis : Je suis sur le point de partir.'
@@ -119,7 +119,7 @@ cards:
   front: 'Traduis : Je viens de finir.'
   back: I have just finished.
 - id: card-28
-  front: Have you ___ been to Canada? (déjà)
+  front: Have you ___ been to Canada? (déjà, dans ta vie)
   back: ever
 - id: card-29
   front: She hasn’t replied ___. (pas encore)
@@ -131,7 +131,7 @@ cards:
   front: 'Traduis : Il pleut depuis ce matin.'
   back: It has been raining since this morning.
 - id: card-32
-  front: When ___ you buy it?
+  front: When ___ you buy it? (do, achat passé)
   back: 'did
 
     La question porte sur une date passée.'

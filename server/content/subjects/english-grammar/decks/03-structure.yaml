@@ -122,12 +122,12 @@ cards:
   front: The man ___ car was stolen called us.
   back: whose
 - id: card-37
-  front: He was late, ___ annoyed me.
+  front: He was late, ___ annoyed me. (pronom relatif)
   back: 'which
 
     Le pronom reprend toute la proposition.'
 - id: card-38
-  front: ___ I need is a holiday.
+  front: ___ I need is a holiday. (ce dont)
   back: What
 - id: card-39
   front: I enjoy ___. (read)

@@ -31,7 +31,7 @@ cards:
   front: FBCF
   back: Formation brute de capital fixe, ou investissement
 - id: card-10
-  front: Achat d’un logement neuf par un ménage
+  front: 'Logement neuf acheté par un ménage : consommation ou investissement ?'
   back: Un investissement
 - id: card-11
   front: Une retraite versée entre-t-elle dans le PIB ?
@@ -74,8 +74,10 @@ cards:
   front: 'PIB réel de 500 à 510 : croissance'
   back: 2 %
 - id: card-23
-  front: Deux années de croissance à 10 %
-  back: 21 % au total
+  front: 'Deux années de croissance à 10 % : hausse totale'
+  back: '21 %
+
+    1,1 × 1,1 = 1,21'
 - id: card-24
   front: Règle de 70
   back: Temps de doublement ≈ 70 / taux de croissance

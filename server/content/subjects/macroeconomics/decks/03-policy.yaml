@@ -129,7 +129,7 @@ cards:
   front: Taux de change
   back: Prix d’une monnaie dans une autre
 - id: card-42
-  front: L’euro passe de 1,20 à 1,10 dollar
+  front: 'L’euro passe de 1,20 à 1,10 dollar : que fait l’euro ?'
   back: Il se déprécie
 - id: card-43
   front: Effet d’une appréciation sur les importations

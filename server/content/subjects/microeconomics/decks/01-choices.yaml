@@ -152,11 +152,11 @@ cards:
   front: 'Prix 12, coût moyen 9, quantité 100 : profit'
   back: '300'
 - id: card-47
-  front: Seuil de rentabilité
-  back: Minimum du coût moyen
+  front: 'Seuil de rentabilité : à quel niveau de prix ?'
+  back: Au minimum du coût moyen
 - id: card-48
-  front: Seuil de fermeture
-  back: Minimum du coût variable moyen
+  front: 'Seuil de fermeture : à quel niveau de prix ?'
+  back: Au minimum du coût variable moyen
 - id: card-49
   front: Offre de court terme d’une entreprise
   back: Son coût marginal, au-dessus du seuil de fermeture

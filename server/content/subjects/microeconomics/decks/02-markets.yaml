@@ -35,10 +35,10 @@ cards:
   front: 'Qd = 50 − p et Qo = 4p : équilibre'
   back: Prix de 10, quantité de 40
 - id: card-12
-  front: Prix supérieur à l’équilibre
+  front: Effet d’un prix supérieur à l’équilibre
   back: Excédent d’offre
 - id: card-13
-  front: Prix inférieur à l’équilibre
+  front: Effet d’un prix inférieur à l’équilibre
   back: Pénurie
 - id: card-14
   front: 'La demande augmente : nouvel équilibre'
@@ -129,7 +129,7 @@ cards:
   back: Son élasticité-revenu dépasse 1
 - id: card-43
   front: Loi d’Engel
-  back: La part de l’alimentation baisse avec le revenu
+  back: La part de l’alimentation dans le budget baisse quand le revenu augmente
 - id: card-44
   front: Élasticité croisée positive
   back: 'Les biens sont substituables

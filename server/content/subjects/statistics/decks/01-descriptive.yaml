@@ -123,7 +123,7 @@ cards:
 
     1,2 × 0,8 = 0,96'
 - id: card-36
-  front: Un taux passe de 8 % à 10 %
+  front: 'Un taux passe de 8 % à 10 % : variation en points et en %'
   back: Une hausse de 2 points, soit 25 %
 - id: card-37
   front: Nuage de points

@@ -23,16 +23,16 @@ cards:
   front: Événements indépendants
   back: P(A ∩ B) = P(A) × P(B)
 - id: card-08
-  front: 'A et B indépendants, 0,5 et 0,4 : intersection'
+  front: 'A et B indépendants, P(A) = 0,5 et P(B) = 0,4 : P(A ∩ B)'
   back: 0,2
 - id: card-09
   front: Contraire de « au moins un »
   back: Aucun
 - id: card-10
-  front: Au moins un pile en trois lancers équilibrés
+  front: Probabilité d’au moins un pile en trois lancers équilibrés
   back: 7/8
 - id: card-11
-  front: Somme de 7 avec deux dés équilibrés
+  front: Probabilité d’une somme de 7 avec deux dés équilibrés
   back: '1/6
 
     Six cas sur trente-six.'
@@ -69,7 +69,7 @@ cards:
   front: Nombre de paires parmi 6 personnes
   back: '15'
 - id: card-22
-  front: Nombre de codes à trois chiffres
+  front: Nombre de codes à trois chiffres, répétitions permises
   back: 1 000
 - id: card-23
   front: Variable aléatoire

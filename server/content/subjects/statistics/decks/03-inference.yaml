@@ -143,7 +143,7 @@ cards:
   front: Effectif théorique sous indépendance
   back: Total de ligne × total de colonne / total général
 - id: card-48
-  front: Degrés de liberté d’un tableau de 3 sur 4
+  front: 'Khi-deux sur 3 lignes et 4 colonnes : degrés de liberté'
   back: '6
 
     (3 − 1) × (4 − 1)'
