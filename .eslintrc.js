@@ -7,8 +7,7 @@ const iconBarrel = {
 
 const chartBarrel = {
   name: 'react-native-gifted-charts',
-  message:
-    'Import react-native-gifted-charts/dist/LineChart, or take BarChart from usePlatform().',
+  message: 'Take BarChart and LineChart from usePlatform().',
   allowTypeImports: true,
 };
 

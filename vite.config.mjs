@@ -30,7 +30,7 @@ const workletsPlugin = {
   transform: {
     filter: {
       id: { include: /\.tsx?$/, exclude: /node_modules/ },
-      code: /react-native-(reanimated|worklets|gesture-handler)/,
+      code: /react-native-(reanimated|worklets)/,
     },
     handler: (code, filename) =>
       transformAsync(code, {

@@ -4,7 +4,7 @@ import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'artifacts/bundles';
-const MAX_BYTECODE_MEGABYTES = 8;
+const MAX_BYTECODE_MEGABYTES = 5.5;
 const FORBIDDEN_DIRECTORIES = ['dev', 'e2e'];
 
 const hermescPath = path.join(
@@ -45,6 +45,8 @@ function findForbiddenModules(bundlePath) {
     );
 }
 
+// Gradle passes these flags by default. Xcode passes `-output-source-map`, which moves the
+// debug information out of the bytecode, because the Release configuration sets SOURCEMAP_FILE.
 function compileBytecode(bundlePath) {
   const bytecodePath = `${bundlePath}.hbc`;
   execFileSync(

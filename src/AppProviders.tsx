@@ -1,7 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { DialogHost, ErrorBoundary, ToastHost } from './components/ui';
 import { PlatformProvider, type Platform } from './platform';
 import { queryClient } from './services/queryClient';
@@ -13,7 +12,7 @@ interface AppProvidersProps {
 
 export function AppProviders({ platform, children }: AppProvidersProps) {
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <View style={styles.root}>
       <PlatformProvider platform={platform}>
         <QueryClientProvider client={queryClient}>
           <ErrorBoundary>{children}</ErrorBoundary>
@@ -21,7 +20,7 @@ export function AppProviders({ platform, children }: AppProvidersProps) {
           <ToastHost />
         </QueryClientProvider>
       </PlatformProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

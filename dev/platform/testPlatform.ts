@@ -1,3 +1,5 @@
+import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
+
 import type {
   DocumentPicker,
   ImagePicker,
@@ -89,6 +91,7 @@ export function createTestPlatform(
     billing: createFakeBilling(),
     PdfView: EmptyPdfView,
     BarChart: SvgBarChart,
+    LineChart,
     AdSlot: PlaceholderAdSlot,
     ...overrides,
   };

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { LineChartPropsType } from 'react-native-gifted-charts';
 
 import type { AdSlotProps } from './adSlot';
 import type { AudioPlayer } from './audioPlayer';
@@ -38,5 +39,6 @@ export interface Platform {
   billing: Billing;
   PdfView: ComponentType<PdfViewProps>;
   BarChart: ComponentType<BarChartProps>;
+  LineChart: ComponentType<LineChartPropsType>;
   AdSlot: ComponentType<AdSlotProps>;
 }

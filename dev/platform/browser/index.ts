@@ -1,3 +1,5 @@
+import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
+
 import type { Platform } from '../../../src/platform';
 import { createFakeBilling, type PurchaseOutcome } from '../fakeBilling';
 import { PlaceholderAdSlot } from '../PlaceholderAdSlot';
@@ -41,6 +43,7 @@ export function createBrowserPlatform(): Platform {
     billing: createFakeBilling(readPurchaseOutcome, getNow),
     PdfView,
     BarChart: SvgBarChart,
+    LineChart,
     AdSlot: PlaceholderAdSlot,
   };
 }

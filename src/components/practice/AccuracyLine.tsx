@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
+import { usePlatform } from '../../platform';
 import {
   getAccuracy,
   type DayAccuracy,
@@ -20,6 +20,7 @@ export function AccuracyLine({
 }: {
   points: DayAccuracy[];
 }): ReactElement {
+  const { LineChart } = usePlatform();
   const { colors, typography } = useTheme();
   const { formatDate, formatPercent } = useFormat();
   const percents = points.map(point => getAccuracy(point) * 100);

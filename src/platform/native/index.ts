@@ -1,3 +1,5 @@
+import { LineChart } from 'react-native-gifted-charts';
+
 import { PremiumPromotion } from '../../components/premium/PremiumPromotion';
 import type { Clock } from '../clock';
 import type { Platform } from '../platform';
@@ -41,6 +43,7 @@ export function createNativePlatform(): Platform {
     billing: createBilling(),
     PdfView,
     BarChart,
+    LineChart,
     AdSlot: PremiumPromotion,
   };
 }
