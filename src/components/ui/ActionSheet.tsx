@@ -31,7 +31,10 @@ export function ActionSheet({
 }: ActionSheetProps): ReactElement {
   function runAction(action: SheetAction): void {
     sheetProps.onClose();
-    setTimeout(action.onPress, SHEET_DISMISS_DELAY_MS);
+    // The exit timer starts after the closing render, however long that takes.
+    requestAnimationFrame(() =>
+      setTimeout(action.onPress, SHEET_DISMISS_DELAY_MS),
+    );
   }
 
   return (
