@@ -8,5 +8,10 @@ const ignoredDirectories = ['.dev', 'artifacts', 'server'].map(name => {
 });
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
-  resolver: { blockList: ignoredDirectories },
+  resolver: {
+    blockList: ignoredDirectories,
+    // Without `module`, @hookform/resolvers/zod resolves to its CommonJS build,
+    // which bundles a second copy of react-hook-form.
+    resolverMainFields: ['react-native', 'browser', 'module', 'main'],
+  },
 });
