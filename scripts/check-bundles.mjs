@@ -22,6 +22,8 @@ function buildBundle(platform, bundlePath) {
     ['--dev', 'false'],
     // Gradle and Xcode leave minification to hermesc too.
     ['--minify', 'false'],
+    // Metro's cache key ignores babel.config.js.
+    ['--reset-cache'],
     ['--entry-file', 'index.js'],
     ['--bundle-output', bundlePath],
     ['--assets-dest', `${OUTPUT_DIRECTORY}/${platform}-assets`],
