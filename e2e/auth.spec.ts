@@ -68,6 +68,7 @@ test('on a small phone, unaccepted terms are scrolled into view', async ({
 }) => {
   await page.setViewportSize({ width: 360, height: 640 });
   await device.open(await accounts.signInWithCode(createEmail()));
+  await page.getByRole('button', { name: 'Later' }).click();
   await page.getByLabel('Your name').fill('Inès Marchal');
   await page.getByRole('radio', { name: 'Business school' }).click();
 

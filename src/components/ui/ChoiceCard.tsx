@@ -42,11 +42,11 @@ export function ChoiceCard({
       gap={6}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.card, style]}
+      style={[styles.card, stacked && styles.topAligned, style]}
     >
-      <View style={styles.row}>
+      <View style={[styles.row, stacked && styles.wrapping]}>
         {left}
-        <View style={[styles.texts, left ? styles.indented : null]}>
+        <View style={[!stacked && styles.texts, left ? styles.indented : null]}>
           <Text variant="bodyStrong">{title}</Text>
           {!stacked && caption}
         </View>
@@ -59,7 +59,10 @@ export function ChoiceCard({
 
 const styles = StyleSheet.create({
   card: { justifyContent: 'center', borderRadius: radius.control },
+  topAligned: { justifyContent: 'flex-start' },
   row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  // Large text moves the mark to the next line, rather than breaking the title.
+  wrapping: { flexWrap: 'wrap', justifyContent: 'space-between' },
   texts: { flex: 1, gap: 2 },
   indented: { marginLeft: 10 },
 });

@@ -85,7 +85,7 @@ export function ProfileSetupScreen() {
       }
     >
       <AuthHeading title={t('profile.title')} message={t('profile.message')} />
-      <Stack gap={spacing.xxs}>
+      <Stack gap={spacing.xs}>
         <FormProvider {...form}>
           <ProfileFields />
         </FormProvider>
