@@ -16,7 +16,13 @@ export function StatRow({ stats }: StatRowProps): ReactElement {
         <Fragment key={label}>
           {index > 0 && <View style={styles.separator} />}
           <View accessible style={styles.stat}>
-            <Text variant="subtitle" weight="extraBold" align="center">
+            <Text
+              variant="subtitle"
+              weight="extraBold"
+              align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {value}
             </Text>
             <Text variant="caption" color="textSecondary" align="center">
