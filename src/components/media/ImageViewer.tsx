@@ -2,7 +2,8 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Modal, ScrollView, View } from 'react-native';
+import { FlatList, Modal, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
@@ -10,8 +11,7 @@ import {
 import { resolveMediaUrl } from '../../services/media';
 import { createStyles, spacing } from '../../theme';
 import { IconButton, RemoteImage, Row, ScreenHeader } from '../ui';
-
-const MAX_ZOOM_SCALE = 4;
+import { ZoomableView } from './ZoomableView';
 
 interface ImageViewerProps {
   urls: readonly string[];
@@ -43,6 +43,7 @@ function ImagePager({
     height: frame.height,
   });
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
+  const [zoomedUrls, setZoomedUrls] = useState<Record<string, boolean>>({});
 
   function formatPosition(index: number): string {
     return t('photos.position', { number: index + 1, total: urls.length });
@@ -55,7 +56,8 @@ function ImagePager({
       animationType="fade"
       onRequestClose={onClose}
     >
-      <View
+      {/* On Android, a modal is outside the app's gesture root. */}
+      <GestureHandlerRootView
         onAccessibilityEscape={onClose}
         style={[
           styles.viewer,
@@ -75,6 +77,7 @@ function ImagePager({
           ref={listRef}
           horizontal
           pagingEnabled
+          scrollEnabled={!zoomedUrls[urls[currentIndex]]}
           showsHorizontalScrollIndicator={false}
           data={urls}
           keyExtractor={url => url}
@@ -91,7 +94,14 @@ function ImagePager({
             )
           }
           renderItem={({ item: url, index }) => (
-            <ScrollView maximumZoomScale={MAX_ZOOM_SCALE} style={{ width }}>
+            <ZoomableView
+              width={width}
+              height={height}
+              isZoomed={zoomedUrls[url] ?? false}
+              onZoomChange={isZoomed =>
+                setZoomedUrls(previous => ({ ...previous, [url]: isZoomed }))
+              }
+            >
               <RemoteImage
                 source={{ uri: resolveMediaUrl(url) }}
                 label={formatPosition(index)}
@@ -99,7 +109,7 @@ function ImagePager({
                 aspectRatio={width / height}
                 style={styles.image}
               />
-            </ScrollView>
+            </ZoomableView>
           )}
         />
         {urls.length > 1 && (
@@ -122,7 +132,7 @@ function ImagePager({
             />
           </Row>
         )}
-      </View>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
