@@ -28,6 +28,12 @@ test('a student searches and applies', async ({
     .getByRole('checkbox', { name: t('contractType.internship') })
     .click();
   await expect(getButton(page, /Analyste crédit/)).toBeHidden();
+  // Playwright's clicks scroll the list and the chip row.
+  await getButton(
+    page,
+    t('jobs:city.filter', { city: 'Lyon' }),
+  ).scrollIntoViewIfNeeded();
+  await page.getByRole('searchbox').scrollIntoViewIfNeeded();
   await captureScreen(page, 'jobs-search');
 
   await getButton(page, /Analyste financier junior/).click();

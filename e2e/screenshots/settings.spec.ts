@@ -85,6 +85,28 @@ test('settings', async ({ page, device, accounts, t }) => {
   await captureScreen(page, 'settings-language');
 });
 
+test('blocked users', async ({ page, device, accounts, t }) => {
+  const name = 'Maximilien-Alexandre';
+  const student = await accounts.signUp();
+  const blocked = await accounts.signUp({ displayName: name });
+  await student.api.put(`/blocks/${blocked.user.id}`);
+  await device.open(student);
+  await openSettings(page, t);
+  await getButton(page, t('settings:blockedUsers')).click();
+  const unblockButton = getButton(
+    page,
+    t('moderation:blocked.actionFor', { name }),
+  );
+  await expect(unblockButton).toBeVisible();
+  await captureScreen(page, 'settings-blocked-users');
+
+  await unblockButton.click();
+  await expect(
+    page.getByText(t('moderation:blocked.emptyMessage')),
+  ).toBeVisible();
+  await captureScreen(page, 'settings-blocked-users-empty');
+});
+
 test('public pages', async ({ page }) => {
   await page.goto('/api/delete-account');
   await captureScreen(page, 'web-deletion');
