@@ -39,6 +39,17 @@ test('an empty list says what will arrive', async () => {
   ).toBeVisible();
 });
 
+test("a recruiter's empty list leads to their own offers", async () => {
+  const api = new TestApi().on('get', '/notifications', { items: [] });
+  await renderScreen('Notifications', { api, user: { role: 'recruiter' } });
+
+  fireEvent.press(
+    await screen.findByRole('button', { name: 'View my offers' }),
+  );
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'RecruiterSpace' });
+});
+
 test.each([
   ['New reply', 'reply', 'thread', '', 'Thread', { threadId: 'id' }],
   [

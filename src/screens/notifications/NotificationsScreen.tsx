@@ -19,6 +19,7 @@ import {
   useNotifications,
   type Notification,
 } from '../../hooks/queries/useNotifications';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { ScreenProps } from '../../navigation/types';
 import { describeError } from '../../services/describeError';
 import { spacing } from '../../theme';
@@ -34,6 +35,7 @@ export function NotificationsScreen({
 }: ScreenProps<'Notifications'>): ReactElement {
   const { t } = useTranslation(['notifications', 'common']);
   const { query, items } = useNotifications();
+  const isRecruiter = useCurrentUser().role === 'recruiter';
   const unreadCount = useHome().data?.unreadNotificationCount ?? 0;
   const hasUnread =
     items.some(item => !item.isRead) || (query.hasNextPage && unreadCount > 0);
@@ -43,6 +45,17 @@ export function NotificationsScreen({
       markRead(notification.id, false);
     }
     openNotificationTarget(navigation, notification);
+  }
+
+  function openOffers(): void {
+    if (isRecruiter) {
+      navigation.navigate('RecruiterSpace');
+    } else {
+      navigation.popTo('Tabs', {
+        screen: 'Jobs',
+        params: { segment: 'offers' },
+      });
+    }
   }
 
   return (
@@ -82,14 +95,13 @@ export function NotificationsScreen({
               icon={Bell}
               tint="tintPractice"
               title={t('emptyTitle')}
-              message={t('emptyMessage')}
-              actionLabel={t('emptyAction')}
-              onAction={() =>
-                navigation.popTo('Tabs', {
-                  screen: 'Jobs',
-                  params: { segment: 'offers' },
-                })
-              }
+              message={t(
+                isRecruiter ? 'recruiterEmptyMessage' : 'emptyMessage',
+              )}
+              actionLabel={t(
+                isRecruiter ? 'recruiterEmptyAction' : 'emptyAction',
+              )}
+              onAction={openOffers}
             />
           }
         />

@@ -3,6 +3,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ProfileFields } from '../../components/auth/ProfileFields';
 import { profileSchema } from '../../components/auth/profileSchema';
+import { RecruiterProfileFields } from '../../components/settings/RecruiterProfileFields';
 import {
   Button,
   Notice,
@@ -18,7 +19,7 @@ import { describeError } from '../../services/describeError';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
   const { t } = useTranslation(['settings', 'common']);
-  const { displayName, studyLevel, city, targetExam } = useCurrentUser();
+  const { displayName, studyLevel, city, targetExam, role } = useCurrentUser();
   const update = useUpdateProfile();
   const form = useForm({
     resolver: zodResolver(profileSchema),
@@ -54,7 +55,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
       }
     >
       <FormProvider {...form}>
-        <ProfileFields />
+        {role === 'recruiter' ? <RecruiterProfileFields /> : <ProfileFields />}
       </FormProvider>
     </Screen>
   );

@@ -54,7 +54,7 @@ export function PasskeysScreen({ navigation }: ScreenProps<'Passkeys'>) {
               icon={KeyRound}
               tint="accent"
               title={t('passkeys.emptyTitle')}
-              message={t('auth:passkeyOffer.message')}
+              message={t('passkeys.emptyMessage')}
             />
           ) : (
             <ListGroup>

@@ -103,6 +103,13 @@ test('a failed profile save keeps the typed text', async () => {
   expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Zoé Durand');
 });
 
+test("a recruiter's profile asks for no studies or exam", async () => {
+  await renderScreen('EditProfile', { user: { role: 'recruiter' } });
+
+  expect(screen.getByLabelText('Your name')).toBeVisible();
+  expect(screen.queryAllByRole('radio')).toHaveLength(0);
+});
+
 test('removing the last passkey shows the empty state', async () => {
   const api = new TestApi().on('get', '/me/passkeys', { items: [PASSKEY] });
   api.on('delete', '/me/passkeys/{id}', () => {
