@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import Send from 'lucide-react-native/icons/send';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,6 +7,7 @@ import type { ConversationId } from '../../hooks/queries/useConversations';
 import { sendMessage } from '../../hooks/queries/useMessages';
 import { useDraft } from '../../hooks/useDraft';
 import { describeError } from '../../services/describeError';
+import { sizes } from '../../theme';
 import { countCodePoints } from '../../utils/textSchema';
 import { IconButton, Row, TextField } from '../ui';
 
@@ -44,6 +45,8 @@ export function MessageComposer({
         hideLabel
         multiline
         minLineCount={1}
+        numberOfLines={draft.value ? undefined : 1}
+        variant="pill"
         label={t('conversation.message')}
         placeholder={t('conversation.message')}
         value={draft.value}
@@ -57,8 +60,8 @@ export function MessageComposer({
       />
       <IconButton
         variant="primary"
-        size={52}
-        icon={Send}
+        size={sizes.field}
+        icon={ArrowUp}
         label={t('common:actions.send')}
         disabled={body === '' || isTooLong}
         onPress={submitMessage}

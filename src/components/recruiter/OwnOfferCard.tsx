@@ -65,9 +65,14 @@ export function OwnOfferCard({
           </Text>
         )}
       </Row>
+      {state === 'pending' && (
+        <Text variant="caption" color="textSecondary">
+          {t('offer.pendingMessage')}
+        </Text>
+      )}
       {state === 'rejected' && (
         <Notice
-          tone="neutral"
+          tone="danger"
           title={t('offer.reason')}
           message={offer.rejectionReason || t('offer.noReason')}
           actionLabel={t('offer.edit')}

@@ -89,17 +89,17 @@ export function OwnOffers(): ReactElement {
 
   return (
     <>
-      {openEmptyForm && offers.items.length > 0 && (
-        <Button
-          small
-          variant="outline"
-          icon={Plus}
-          label={t('space.createOffer')}
-          onPress={openEmptyForm}
-        />
-      )}
       <PagedQueryList
         list={offers}
+        header={
+          openEmptyForm && offers.items.length > 0 ? (
+            <Button
+              icon={Plus}
+              label={t('space.createOffer')}
+              onPress={openEmptyForm}
+            />
+          ) : undefined
+        }
         renderItem={offer => (
           <OwnOfferCard
             offer={offer}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useRecruiterRequest } from '../../hooks/queries/useRecruiterRequest';
 import { QueryBoundary } from '../QueryBoundary';
 import { EmptyState, Screen, ScreenHeader, SkeletonList } from '../ui';
+import { formatSiret } from './formatSiret';
 import { RecruiterRequestForm } from './RecruiterRequestForm';
 
 /** What a student sees of the recruiter space: the request form, or the state of their request. */
@@ -28,7 +29,7 @@ export function RecruiterRequest(): ReactElement {
           title={t('request.pendingTitle')}
           message={t('request.pendingMessage', {
             companyName: request?.companyName,
-            siret: request?.siret,
+            siret: formatSiret(request?.siret ?? ''),
           })}
           actionLabel={t('common:actions.done')}
           onAction={navigation.goBack}

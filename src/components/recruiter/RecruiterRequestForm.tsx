@@ -11,6 +11,7 @@ import type { Schemas } from '../../services/apiTypes';
 import { describeError } from '../../services/describeError';
 import { createTextSchema } from '../../utils/textSchema';
 import { Button, FormTextField, Notice, Screen, showToast, Text } from '../ui';
+import { formatSiret } from './formatSiret';
 
 const requestSchema = z.object({
   companyName: createTextSchema({ min: 1, max: 100 }),
@@ -39,7 +40,7 @@ export function RecruiterRequestForm({
     resolver: zodResolver(requestSchema),
     defaultValues: {
       companyName: previousRequest?.companyName ?? '',
-      siret: previousRequest?.siret ?? '',
+      siret: formatSiret(previousRequest?.siret ?? ''),
     },
   });
   useLeaveGuard(formState.isDirty);
