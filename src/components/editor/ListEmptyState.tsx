@@ -7,11 +7,13 @@ import { EmptyState } from '../ui';
 interface ListEmptyStateProps {
   kind: 'questions' | 'subjects' | 'notes' | 'decks' | 'cards';
   isFiltered?: boolean;
+  onClearFilters?: () => void;
 }
 
 export function ListEmptyState({
   kind,
   isFiltered = false,
+  onClearFilters,
 }: ListEmptyStateProps): ReactElement {
   const { t } = useTranslation('editor');
   const key = isFiltered ? 'search' : kind;
@@ -21,6 +23,8 @@ export function ListEmptyState({
       tint="tintStudy"
       title={t(`empty.${key}.title`)}
       message={t(`empty.${key}.message`)}
+      actionLabel={isFiltered ? t('empty.search.action') : undefined}
+      onAction={isFiltered ? onClearFilters : undefined}
     />
   );
 }

@@ -65,7 +65,7 @@ export function QueueCard({
 
   return (
     <Card gap={10}>
-      <Row justify="space-between">
+      <Row wrap justify="space-between">
         <QueueCauseBadge item={item} />
         <Text variant="caption" color="textSecondary">
           {formatRelativeTime(item.queuedAt)}

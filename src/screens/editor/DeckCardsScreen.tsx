@@ -100,7 +100,11 @@ export function DeckCardsScreen({
             </ListGroup>
           )}
           ListEmptyComponent={
-            <ListEmptyState kind="cards" isFiltered={searchQuery !== ''} />
+            <ListEmptyState
+              kind="cards"
+              isFiltered={searchQuery !== ''}
+              onClearFilters={() => setSearchText('')}
+            />
           }
         />
       </QueryBoundary>

@@ -20,6 +20,7 @@ import {
   SearchField,
   SectionHeader,
   SkeletonList,
+  Stack,
 } from '../../components/ui';
 import { useShareCsv } from '../../hooks/queries/useEditorFiles';
 import {
@@ -52,6 +53,11 @@ export function QuestionListScreen({
     [navigation],
   );
 
+  function clearFilters(): void {
+    setSearchText('');
+    setScope({});
+  }
+
   return (
     <Screen
       scroll={false}
@@ -62,30 +68,16 @@ export function QuestionListScreen({
           onBack={navigation.goBack}
           largeTitle={t('questions.title')}
           right={
-            <Row>
-              <IconButton
-                icon={Download}
-                label={t('export.action')}
-                loading={sharing.isPending}
-                onPress={() =>
-                  sharing.mutate({
-                    source: 'export',
-                    kind: 'questions',
-                    ...filters,
-                  })
-                }
-              />
-              <IconButton
-                icon={Plus}
-                variant="primary"
-                label={t('question.new')}
-                onPress={() =>
-                  navigation.navigate('EditorQuestionForm', {
-                    part: scope.part,
-                  })
-                }
-              />
-            </Row>
+            <IconButton
+              icon={Plus}
+              variant="primary"
+              label={t('question.new')}
+              onPress={() =>
+                navigation.navigate('EditorQuestionForm', {
+                  part: scope.part,
+                })
+              }
+            />
           }
         />
       }
@@ -108,12 +100,28 @@ export function QuestionListScreen({
         )
       }
     >
-      <SearchField
-        label={t('common:actions.search')}
-        placeholder={t('questions.searchPlaceholder')}
-        value={searchText}
-        onChangeText={setSearchText}
-      />
+      <Row>
+        <Stack flex={1}>
+          <SearchField
+            label={t('common:actions.search')}
+            placeholder={t('questions.searchPlaceholder')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        </Stack>
+        <IconButton
+          icon={Download}
+          label={t('export.action')}
+          loading={sharing.isPending}
+          onPress={() =>
+            sharing.mutate({
+              source: 'export',
+              kind: 'questions',
+              ...filters,
+            })
+          }
+        />
+      </Row>
       <QuestionFilterBar filters={scope} onChange={setScope} />
       <QueryBoundary query={query} skeleton={<SkeletonList variant="cards" />}>
         {(totalCount > 0 || selection) && (
@@ -150,6 +158,7 @@ export function QuestionListScreen({
             <ListEmptyState
               kind="questions"
               isFiltered={Object.values(filters).some(Boolean)}
+              onClearFilters={clearFilters}
             />
           }
         />

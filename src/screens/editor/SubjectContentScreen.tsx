@@ -68,7 +68,11 @@ function NoteList({ navigation, route }: Props) {
             </ListGroup>
           )}
           ListEmptyComponent={
-            <ListEmptyState kind="notes" isFiltered={searchQuery !== ''} />
+            <ListEmptyState
+              kind="notes"
+              isFiltered={searchQuery !== ''}
+              onClearFilters={() => setSearchText('')}
+            />
           }
         />
       </QueryBoundary>

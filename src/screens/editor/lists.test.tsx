@@ -27,6 +27,19 @@ test('an empty bank says how to add questions', async () => {
   expect(await screen.findByText(/Write the first/)).toBeTruthy();
 });
 
+test('a search without results can be cleared', async () => {
+  const api = new TestApi().on('get', '/questions', {
+    items: [],
+    totalCount: 0,
+  });
+  await renderScreen('EditorQuestions', { api, user });
+  fireEvent.changeText(screen.getByLabelText('Search'), 'zzzz');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Show all' }));
+
+  expect(screen.getByLabelText('Search')).toHaveDisplayValue('');
+});
+
 test('publishing all matches repeats until the server is done', async () => {
   let requestCount = 0;
   const api = new TestApi().on('post', '/question-status-changes', () => ({

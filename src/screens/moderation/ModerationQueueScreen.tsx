@@ -11,8 +11,8 @@ import { SuspensionSheet } from '../../components/moderation/SuspensionSheet';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import {
   ActionSheet,
-  Button,
   EmptyState,
+  IconButton,
   PagedList,
   Screen,
   ScreenHeader,
@@ -48,12 +48,10 @@ export function ModerationQueueScreen({
           onBack={navigation.goBack}
           largeTitle={t('queue.title')}
           right={
-            <Button
-              small
-              pill
+            <IconButton
+              variant="primary"
               icon={ShieldCheck}
-              label={t('queue.toolsShort')}
-              aria-label={t('queue.tools')}
+              label={t('queue.tools')}
               onPress={() => setSheetName('tools')}
             />
           }
