@@ -19,6 +19,8 @@ var (
 	ErrAccountSuspended = problem.New(http.StatusForbidden, "accountSuspended", "account suspended")
 )
 
+var errProfileIncomplete = problem.New(http.StatusForbidden, "profileIncomplete", "the caller needs a displayName and accepted terms to post")
+
 // User is a row of users.
 type User struct {
 	ID                  uuid.UUID
@@ -59,6 +61,16 @@ func (u *User) CheckActive() error {
 	}
 }
 
+// CheckCanPost refuses a user who may not yet write to other users.
+func (u *User) CheckCanPost() error {
+	if !u.isProfileComplete() {
+		return errProfileIncomplete
+	}
+	return nil
+}
+
+func (u *User) isProfileComplete() bool { return u.DisplayName != "" && u.TermsAcceptedAt != nil }
+
 // ToAPI returns the user's own view of the account.
 func (u *User) ToAPI(now time.Time) api.User {
 	view := api.User{
@@ -71,7 +83,7 @@ func (u *User) ToAPI(now time.Time) api.User {
 		TargetExam:         u.TargetExam,
 		Language:           u.Language,
 		EmailNotifications: u.EmailNotifications,
-		IsProfileComplete:  u.DisplayName != "" && u.TermsAcceptedAt != nil,
+		IsProfileComplete:  u.isProfileComplete(),
 		IsPremium:          u.IsPremium(now),
 		PremiumUntil:       u.PremiumUntil,
 		StreakDays:         u.StreakDays,

@@ -18,10 +18,7 @@ import (
 	"jalon.app/server/internal/realtime"
 )
 
-var (
-	errProfileIncomplete = problem.New(http.StatusForbidden, "profileIncomplete", "the caller needs a displayName and accepted terms to post")
-	errContentRemoved    = problem.New(http.StatusConflict, "contentRemoved", "an editor removed the item, so it cannot be edited")
-)
+var errContentRemoved = problem.New(http.StatusConflict, "contentRemoved", "an editor removed the item, so it cannot be edited")
 
 var (
 	threadLimit = quota.DailyLimit{Kind: "threads", MaxCount: 50, ProblemCode: "tooManyThreads"}
@@ -46,8 +43,8 @@ func (h *Handler) publishThread(ctx context.Context, threadID uuid.UUID) {
 // authorizePosting returns the caller, if allowed to publish text, and counts the write toward limit.
 func (h *Handler) authorizePosting(ctx context.Context, limit quota.DailyLimit) (*account.User, error) {
 	user := account.GetCaller(ctx)
-	if user.DisplayName == "" || user.TermsAcceptedAt == nil {
-		return nil, errProfileIncomplete
+	if err := user.CheckCanPost(); err != nil {
+		return nil, err
 	}
 	return user, limit.CountWrite(ctx, h.DB, user.ID, h.Now())
 }

@@ -1,6 +1,7 @@
 package messaging_test
 
 import (
+	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -43,4 +44,11 @@ func TestConversationHidesTheCoverOfARemovedListing(t *testing.T) {
 	f.Decide("housing", f.listing.ID, "remove").RequireSuccess()
 
 	assert.Nil(t, f.getConversation(f.Student, f.Publisher).Listing.PhotoURL)
+}
+
+func TestMessageNeedsAcceptedTerms(t *testing.T) {
+	f := newFixture(t)
+	require.NoError(t, f.Accounts.Update(t.Context(), f.Student.User, map[string]any{"terms_accepted_at": nil}))
+
+	f.postMessage(f.Student, f.Publisher, "Bonjour").RequireProblem(http.StatusForbidden, "profileIncomplete")
 }

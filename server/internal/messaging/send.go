@@ -32,8 +32,11 @@ var (
 
 // SendMessage stores a message from the caller.
 func (h *Handler) SendMessage(ctx context.Context, request api.SendMessageRequestObject) (api.SendMessageResponseObject, error) {
-	input := request.Body
-	message := Message{ID: database.NewID(), ListingID: input.ListingID, FromID: account.GetCaller(ctx).ID, Body: strings.TrimSpace(input.Body)}
+	sender, input := account.GetCaller(ctx), request.Body
+	if err := sender.CheckCanPost(); err != nil {
+		return nil, err
+	}
+	message := Message{ID: database.NewID(), ListingID: input.ListingID, FromID: sender.ID, Body: strings.TrimSpace(input.Body)}
 	if input.ID != nil {
 		message.ID = *input.ID
 	}
