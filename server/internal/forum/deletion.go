@@ -15,6 +15,13 @@ import (
 // EraseUserContent deletes every post of userID, and every thread of theirs with its replies and images.
 func EraseUserContent(ctx context.Context, queue *moderation.Queue, userID uuid.UUID) error {
 	return queue.DB.Transaction(ctx, func(ctx context.Context) error {
+		// As in every other write, the threads are locked before their reports.
+		err := queue.DB.With(ctx).Exec(`SELECT FROM threads WHERE id IN (
+			SELECT id FROM threads WHERE author_id = ? UNION SELECT thread_id FROM posts WHERE author_id = ?
+		) ORDER BY id FOR NO KEY UPDATE`, userID, userID).Error
+		if err != nil {
+			return fmt.Errorf("lock the threads of user %s: %w", userID, err)
+		}
 		if err := deleteThreads(ctx, queue, "author_id = ?", userID); err != nil {
 			return err
 		}

@@ -1,8 +1,10 @@
 package forum_test
 
 import (
+	"context"
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -102,4 +104,32 @@ func TestDeletingAThreadKeepsAnImageThatContentAdopted(t *testing.T) {
 	server.Editor.Delete(forumtest.GetPath(thread)).RequireSuccess()
 
 	server.Reader.Get(imageURL).RequireSuccess()
+}
+
+func TestEraseUserContentDoesNotDeadlockWithADecision(t *testing.T) {
+	t.Parallel()
+	server := forumtest.New(t)
+	thread := server.CreateThread("Sujet douteux")
+	server.ReportAsNewUsers("thread", thread.ID, "spam")
+	isErasureWaiting := func() bool {
+		var waitingCount int64
+		err := server.Query().Table("pg_stat_activity").Where("datname = current_database() AND wait_event_type = 'Lock'").Count(&waitingCount).Error
+		return err == nil && waitingCount > 0
+	}
+	erasureErrors := make(chan error, 1)
+
+	require.NoError(t, server.DB.Transaction(t.Context(), func(ctx context.Context) error {
+		editor := server.Editor.WithContext(ctx)
+		// The vote locks the thread until this transaction ends.
+		editor.Put(forumtest.GetPath(thread)+"/vote", apptest.Object{"hasVoted": true}).RequireSuccess()
+		go func() {
+			erasureErrors <- forum.EraseUserContent(t.Context(), server.ModerationQueue, server.Author.User.ID)
+		}()
+		require.Eventually(t, isErasureWaiting, time.Minute, 10*time.Millisecond)
+		editor.Post("/moderation/decisions", apptest.Object{"targetType": "thread", "targetId": thread.ID, "decision": "restore"}).RequireSuccess()
+		return nil
+	}))
+
+	require.NoError(t, <-erasureErrors)
+	assert.Zero(t, server.CountRows("threads"))
 }
