@@ -9,8 +9,9 @@ import (
 type transactionKey struct{}
 
 type transaction struct {
-	handle      *gorm.DB
-	afterCommit []func(context.Context)
+	handle       *gorm.DB
+	afterCommit  []func(context.Context)
+	afterFailure []func(context.Context)
 }
 
 func getTransaction(ctx context.Context) *transaction {
@@ -29,13 +30,14 @@ func (db *DB) Transaction(ctx context.Context, run func(ctx context.Context) err
 		current.handle = handle
 		return run(context.WithValue(ctx, transactionKey{}, current))
 	})
+	callbacks := current.afterCommit
 	if err != nil {
-		return err
+		callbacks = current.afterFailure
 	}
-	for _, callback := range current.afterCommit {
+	for _, callback := range callbacks {
 		callback(context.WithoutCancel(ctx))
 	}
-	return nil
+	return err
 }
 
 // AfterCommit runs callback once the transaction of ctx has committed, or at once if ctx has none.
@@ -46,4 +48,11 @@ func AfterCommit(ctx context.Context, callback func(ctx context.Context)) {
 		return
 	}
 	current.afterCommit = append(current.afterCommit, callback)
+}
+
+// AfterFailure runs callback, outside the transaction of ctx, if that transaction rolls back or its commit returns an error.
+func AfterFailure(ctx context.Context, callback func(ctx context.Context)) {
+	if current := getTransaction(ctx); current != nil {
+		current.afterFailure = append(current.afterFailure, callback)
+	}
 }

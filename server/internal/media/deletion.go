@@ -4,11 +4,14 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
 	"jalon.app/server/internal/database"
 )
+
+const scheduleRemovalTimeout = 2 * time.Second
 
 // Delete removes files at once from the API. RemoveDeletedObjects later removes them from the store.
 func (s *Service) Delete(ctx context.Context, ids ...uuid.UUID) error {
@@ -31,6 +34,14 @@ func DeleteUnusedImages(ctx context.Context, db *database.DB, ids []uuid.UUID) e
 		return fmt.Errorf("delete unused images among %v: %w", ids, err)
 	}
 	return nil
+}
+
+// scheduleObjectRemoval makes RemoveDeletedObjects remove the objects of id, unless id has a media row by then.
+func (s *Service) scheduleObjectRemoval(ctx context.Context, id uuid.UUID) {
+	ctx, cancel := context.WithTimeout(ctx, scheduleRemovalTimeout)
+	defer cancel()
+	// The caller already reports the failure of its transaction, which has the same cause as a failure here.
+	_ = s.db.With(ctx).Exec("INSERT INTO deleted_media VALUES (?) ON CONFLICT DO NOTHING", id)
 }
 
 // RemoveDeletedObjects removes from the store the objects of every deleted media row.

@@ -56,6 +56,10 @@ func (s *Service) Save(ctx context.Context, file File) (Media, error) {
 	if err := s.store.Put(ctx, getObjectKey(file.ID), file.ContentType, file.Content); err != nil {
 		return Media{}, err
 	}
+	if file.OwnerID != nil {
+		// Without its row, a user's file would escape the purge of their account.
+		database.AfterFailure(ctx, func(ctx context.Context) { s.scheduleObjectRemoval(ctx, file.ID) })
+	}
 	saved := Media{
 		ID: file.ID, OwnerID: file.OwnerID, Visibility: file.Visibility,
 		ContentType: file.ContentType, ByteSize: int64(len(file.Content)), CreatedAt: s.now(),
