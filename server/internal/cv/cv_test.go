@@ -15,10 +15,11 @@ import (
 	"jalon.app/server/internal/api"
 	"jalon.app/server/internal/apptest"
 	"jalon.app/server/internal/cv"
+	"jalon.app/server/internal/cv/cvtest"
 )
 
 func newUpdate(title string, baseVersion int, editSessionID *uuid.UUID) api.CvUpdate {
-	content := newMinimalContent()
+	content := cvtest.NewMinimalContent()
 	return api.CvUpdate{
 		Title: title, TemplateID: content.TemplateID, Language: content.Language, Identity: content.Identity, Sections: content.Sections,
 		BaseVersion: baseVersion, EditSessionID: editSessionID,
@@ -32,8 +33,8 @@ func TestNewAccountHasNoCV(t *testing.T) {
 func TestListStartsWithTheLastSavedCV(t *testing.T) {
 	server := apptest.NewServer(t)
 	student := server.NewStudent()
-	first := createCV(student, newMinimalContent())
-	second := createCV(student, newTypicalContent())
+	first := createCV(student, cvtest.NewMinimalContent())
+	second := createCV(student, cvtest.NewTypicalContent())
 	server.Clock.Advance(time.Minute)
 	student.Put(getPath(first), newUpdate("Renamed", 1, nil)).RequireSuccess()
 
@@ -46,7 +47,7 @@ func TestListStartsWithTheLastSavedCV(t *testing.T) {
 
 func TestQueuedSavesOfOneEditSessionDoNotConflict(t *testing.T) {
 	student := apptest.NewServer(t).NewStudent()
-	path, session := getPath(createCV(student, newMinimalContent())), new(uuid.New())
+	path, session := getPath(createCV(student, cvtest.NewMinimalContent())), new(uuid.New())
 	student.Put(path, newUpdate("First", 1, session)).RequireSuccess()
 
 	saved := apptest.Decode[api.Cv](student.Put(path, newUpdate("Second", 1, session)))
@@ -56,7 +57,7 @@ func TestQueuedSavesOfOneEditSessionDoNotConflict(t *testing.T) {
 
 func TestStaleSaveIsRefusedAfterAnotherDeviceSaved(t *testing.T) {
 	student := apptest.NewServer(t).NewStudent()
-	path, phoneSession := getPath(createCV(student, newMinimalContent())), new(uuid.New())
+	path, phoneSession := getPath(createCV(student, cvtest.NewMinimalContent())), new(uuid.New())
 	student.Put(path, newUpdate("Phone", 1, phoneSession)).RequireSuccess()
 	student.Put(path, newUpdate("Tablet", 2, new(uuid.New()))).RequireSuccess()
 
@@ -67,7 +68,7 @@ func TestStaleSaveIsRefusedAfterAnotherDeviceSaved(t *testing.T) {
 
 func TestOnlyOneOfConcurrentSavesIsAccepted(t *testing.T) {
 	student := apptest.NewServer(t).NewStudent()
-	path := getPath(createCV(student, newMinimalContent()))
+	path := getPath(createCV(student, cvtest.NewMinimalContent()))
 	var acceptedCount atomic.Int32
 
 	apptest.RunInParallel(5, func(int) {
@@ -83,7 +84,7 @@ func TestSavePublishesTheListTopic(t *testing.T) {
 	student := apptest.NewServer(t).NewStudent()
 	socket := student.OpenSocket()
 
-	createCV(student, newMinimalContent())
+	createCV(student, cvtest.NewMinimalContent())
 
 	assert.Equal(t, "cvs", socket.ReadTopic())
 }
@@ -92,15 +93,15 @@ func TestConcurrentCreationsStopAtTwentyCVs(t *testing.T) {
 	server := apptest.NewServer(t)
 	student := server.NewStudent()
 
-	apptest.RunInParallel(24, func(int) { student.Post("/cvs", newMinimalContent()) })
+	apptest.RunInParallel(24, func(int) { student.Post("/cvs", cvtest.NewMinimalContent()) })
 
 	assert.Equal(t, 20, server.CountRows("cvs"))
-	student.Post("/cvs", newMinimalContent()).RequireProblem(http.StatusUnprocessableEntity, "cvLimitReached")
+	student.Post("/cvs", cvtest.NewMinimalContent()).RequireProblem(http.StatusUnprocessableEntity, "cvLimitReached")
 }
 
 func TestDeletionCanBeRepeated(t *testing.T) {
 	student := apptest.NewServer(t).NewStudent()
-	path := getPath(createCV(student, newMinimalContent()))
+	path := getPath(createCV(student, cvtest.NewMinimalContent()))
 
 	student.Delete(path).RequireSuccess()
 	student.Delete(path).RequireSuccess()
@@ -111,7 +112,7 @@ func TestDeletionCanBeRepeated(t *testing.T) {
 func TestNoOtherAccountReachesACVOrItsPDF(t *testing.T) {
 	server := apptest.NewServer(t)
 	owner := server.NewStudent()
-	stored := createCV(owner, newMinimalContent())
+	stored := createCV(owner, cvtest.NewMinimalContent())
 
 	for _, role := range []api.Role{api.RoleStudent, api.RoleRecruiter, api.RoleEditor} {
 		other := server.NewUser(role)
@@ -144,7 +145,7 @@ func TestInvalidContentIsRefusedWithItsField(t *testing.T) {
 		"malformed e-mail":  {func(content *api.CvContent) { content.Identity.Email = "ines" }, "identity.email"},
 		"link without http": {func(content *api.CvContent) { content.Identity.Links = []string{"ftp://example.com"} }, "identity.links.0"},
 	} {
-		content := newMinimalContent()
+		content := cvtest.NewMinimalContent()
 		testCase.change(&content)
 
 		refusal := student.Post("/cvs", content).RequireProblem(http.StatusUnprocessableEntity, "validationFailed")
@@ -155,7 +156,7 @@ func TestInvalidContentIsRefusedWithItsField(t *testing.T) {
 
 func TestIncompleteCVIsNotDrawn(t *testing.T) {
 	student := apptest.NewServer(t).NewStudent()
-	withoutEmail, withoutEducation := newMinimalContent(), newMinimalContent()
+	withoutEmail, withoutEducation := cvtest.NewMinimalContent(), cvtest.NewMinimalContent()
 	withoutEmail.Identity.Email = ""
 	withoutEducation.Sections[0].Items = []api.CvItem{}
 
@@ -169,7 +170,7 @@ func TestIncompleteCVIsNotDrawn(t *testing.T) {
 func TestC3EmojiIsNamedBeforeItIsOmitted(t *testing.T) {
 	server := apptest.NewServer(t)
 	student := server.NewStudent()
-	content := newMinimalContent()
+	content := cvtest.NewMinimalContent()
 	content.Identity.Summary = "Nguyễn 🚀 Łódź🚀, 王"
 	stored := createCV(student, content)
 
@@ -185,7 +186,7 @@ func TestC3EmojiIsNamedBeforeItIsOmitted(t *testing.T) {
 func TestListSkillsSplitsGroupsAndRemovesDuplicates(t *testing.T) {
 	server := apptest.NewServer(t)
 	student := server.NewStudent()
-	content := newMinimalContent()
+	content := cvtest.NewMinimalContent()
 	content.Sections[1] = api.CvSection{Type: api.CvSectionTypeSkills, Items: []api.CvItem{{Title: "Outils", Description: "Excel, Power BI"}, {Title: "excel"}, {Title: "SQL"}}}
 	createCV(student, content)
 

@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"jalon.app/server/internal/api"
+	"jalon.app/server/internal/cv/cvtest"
 )
 
 type wordBox struct {
@@ -84,7 +85,7 @@ func TestAutoLayoutShrinksToOnePageAndStopsAtNinePoints(t *testing.T) {
 
 func TestAutoLayoutFillsThePageWithATypicalCV(t *testing.T) {
 	runForEachTemplate(t, func(t *testing.T, templateID api.CvTemplateID) {
-		words := renderContent(t, newTypicalContent(), templateID).extractWordBoxes()
+		words := renderContent(t, cvtest.NewTypicalContent(), templateID).extractWordBoxes()
 
 		bottom := 0.0
 		for _, word := range words {
@@ -95,7 +96,7 @@ func TestAutoLayoutFillsThePageWithATypicalCV(t *testing.T) {
 }
 
 func TestUnbrokenTextsWrapWithinTheMargins(t *testing.T) {
-	content := newMinimalContent()
+	content := cvtest.NewMinimalContent()
 	content.Identity.FullName = strings.Repeat("W", 80)
 	content.Identity.Links = []string{"example.com/" + strings.Repeat("W", 188)}
 	content.Sections[0].Items[0] = api.CvItem{Title: strings.Repeat("W", 120), StartDate: "2023-09", EndDate: "2025-07", Description: strings.Repeat("W", 1880)}
@@ -110,7 +111,7 @@ func TestUnbrokenTextsWrapWithinTheMargins(t *testing.T) {
 }
 
 func TestEntryLongerThanAPageContinuesOnTheNext(t *testing.T) {
-	content := newMinimalContent()
+	content := cvtest.NewMinimalContent()
 	for index := range 200 {
 		content.Sections[0].Items[0].Description += fmt.Sprintf("point %d\n", index)
 	}
@@ -120,7 +121,7 @@ func TestEntryLongerThanAPageContinuesOnTheNext(t *testing.T) {
 
 func TestTypicalPDFIsUnder80KB(t *testing.T) {
 	runForEachTemplate(t, func(t *testing.T, templateID api.CvTemplateID) {
-		information, err := os.Stat(renderContent(t, newTypicalContent(), templateID).path)
+		information, err := os.Stat(renderContent(t, cvtest.NewTypicalContent(), templateID).path)
 
 		require.NoError(t, err)
 		assert.Less(t, information.Size(), int64(80_000))

@@ -17,6 +17,7 @@ import (
 
 	"jalon.app/server/internal/api"
 	"jalon.app/server/internal/apptest"
+	"jalon.app/server/internal/cv/cvtest"
 )
 
 // createSidewaysPhoto returns a JPEG with a GPS tag, whose red left half is its top under EXIF orientation 6.
@@ -33,7 +34,7 @@ func createSidewaysPhoto(t *testing.T) []byte {
 
 func TestC5SidewaysPhotoIsUprightInThePDFAndHasNoMetadata(t *testing.T) {
 	student := apptest.NewServer(t).NewStudent()
-	content := newTypicalContent()
+	content := cvtest.NewTypicalContent()
 	content.PhotoURL = new(apptest.Decode[api.Media](student.Upload("/media", "photo.jpg", createSidewaysPhoto(t))).URL)
 
 	document := student.Get(*createCV(student, content).PdfURL).RequireSuccess().Body
@@ -53,7 +54,7 @@ func TestPhotoMustBeTheCallersPrivateUpload(t *testing.T) {
 	server := apptest.NewServer(t)
 	student := server.NewStudent()
 	for _, url := range []string{server.NewStudent().UploadImage(api.MediaVisibilityPrivate), student.UploadImage(api.MediaVisibilityPublic), "photo.jpg"} {
-		content := newMinimalContent()
+		content := cvtest.NewMinimalContent()
 		content.PhotoURL = &url
 
 		student.Post("/cvs", content).RequireProblem(http.StatusUnprocessableEntity, "validationFailed")
@@ -63,7 +64,7 @@ func TestPhotoMustBeTheCallersPrivateUpload(t *testing.T) {
 func TestPhotoIsDeletedThirtyDaysAfterItsLastUse(t *testing.T) {
 	server := apptest.NewServer(t)
 	student := server.NewStudent()
-	content := newMinimalContent()
+	content := cvtest.NewMinimalContent()
 	content.PhotoURL = new(student.UploadImage(api.MediaVisibilityPrivate))
 	student.Put(getPath(createCV(student, content)), newUpdate("Without photo", 1, nil)).RequireSuccess()
 
@@ -79,7 +80,7 @@ func TestPhotoIsDeletedThirtyDaysAfterItsLastUse(t *testing.T) {
 func TestDeletingACVKeepsOnlyThePhotoThatItsDuplicateUses(t *testing.T) {
 	server := apptest.NewServer(t)
 	student := server.NewStudent()
-	shared, single := newMinimalContent(), newMinimalContent()
+	shared, single := cvtest.NewMinimalContent(), cvtest.NewMinimalContent()
 	shared.PhotoURL = new(student.UploadImage(api.MediaVisibilityPrivate))
 	single.PhotoURL = new(student.UploadImage(api.MediaVisibilityPrivate))
 	createCV(student, shared)

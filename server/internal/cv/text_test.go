@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"jalon.app/server/internal/api"
+	"jalon.app/server/internal/cv/cvtest"
 )
 
 func TestEveryFieldIsExtractedOnceInReadingOrder(t *testing.T) {
@@ -21,7 +22,7 @@ func TestEveryFieldIsExtractedOnceInReadingOrder(t *testing.T) {
 		if templateID == api.CvTemplateIDModern {
 			formatHeading, separator = strings.Clone, " · "
 		}
-		content := newTypicalContent()
+		content := cvtest.NewTypicalContent()
 		expected := []string{
 			"Inès Marchal Étudiante en finance d’entreprise",
 			strings.Join([]string{"Lyon", "06 39 98 42 17", "ines.marchal@example.com", "example.com/in/ines"}, separator),
@@ -51,20 +52,20 @@ func TestEveryFieldIsExtractedOnceInReadingOrder(t *testing.T) {
 }
 
 func TestEmptySectionsVanish(t *testing.T) {
-	actual := renderContent(t, newMinimalContent(), api.CvTemplateIDModern).extractText()
+	actual := renderContent(t, cvtest.NewMinimalContent(), api.CvTemplateIDModern).extractText()
 
 	assert.Equal(t, "Inès Marchal ines.marchal@example.com Formation Master Finance", actual)
 }
 
 func TestSectionsPrintInTheirStoredOrder(t *testing.T) {
-	content := newTypicalContent()
+	content := cvtest.NewTypicalContent()
 	content.Sections[0], content.Sections[1] = content.Sections[1], content.Sections[0]
 
 	assert.Regexp(t, "Expérience Trésorière.* Formation Master", renderContent(t, content, api.CvTemplateIDModern).extractText())
 }
 
 func TestEnglishCVHasEnglishHeadingsAndDates(t *testing.T) {
-	content := newTypicalContent()
+	content := cvtest.NewTypicalContent()
 	content.Language = api.LanguageEn
 
 	actual := renderContent(t, content, api.CvTemplateIDModern).extractText()
@@ -75,7 +76,7 @@ func TestEnglishCVHasEnglishHeadingsAndDates(t *testing.T) {
 }
 
 func TestC2LigaturePairsAreExtractedUnchanged(t *testing.T) {
-	content := newMinimalContent()
+	content := cvtest.NewMinimalContent()
 	content.Identity.Summary = "finance, chiffre, flux"
 	runForEachTemplate(t, func(t *testing.T, templateID api.CvTemplateID) {
 		assert.Contains(t, renderContent(t, content, templateID).extractText(), "finance, chiffre, flux")
@@ -84,7 +85,7 @@ func TestC2LigaturePairsAreExtractedUnchanged(t *testing.T) {
 
 func TestC3ExtendedLatinIsIntactInEveryStyle(t *testing.T) {
 	const sample = "Œuvre, Łódź, Nguyễn, Ștefan, Işık, 15 €"
-	content := newMinimalContent()
+	content := cvtest.NewMinimalContent()
 	content.Identity.FullName, content.Identity.Headline = sample, sample
 	content.Sections[0].Items[0] = api.CvItem{Title: sample, Organization: sample, Description: sample}
 	runForEachTemplate(t, func(t *testing.T, templateID api.CvTemplateID) {
@@ -93,21 +94,21 @@ func TestC3ExtendedLatinIsIntactInEveryStyle(t *testing.T) {
 }
 
 func TestPastedTextIsNormalized(t *testing.T) {
-	content := newMinimalContent()
+	content := cvtest.NewMinimalContent()
 	content.Identity.Summary = "\uFEFFe\u0301te\u0301\tcomp\u00ADta\u200Bble"
 
 	assert.Contains(t, renderContent(t, content, api.CvTemplateIDModern).extractText(), "Profil été comptable")
 }
 
 func TestCharacterMissingFromTheTemplateFontUsesAnotherBundledFont(t *testing.T) {
-	content := newMinimalContent()
+	content := cvtest.NewMinimalContent()
 	content.Identity.Summary = "Lyon → Paris"
 
 	assert.Contains(t, renderContent(t, content, api.CvTemplateIDModern).extractText(), "Lyon → Paris")
 }
 
 func TestMetadataNamesTheStudent(t *testing.T) {
-	file := renderContent(t, newMinimalContent(), api.CvTemplateIDClassic)
+	file := renderContent(t, cvtest.NewMinimalContent(), api.CvTemplateIDClassic)
 
 	information := file.runTool("pdfinfo", file.path)
 
@@ -115,7 +116,7 @@ func TestMetadataNamesTheStudent(t *testing.T) {
 }
 
 func TestContactsAreClickable(t *testing.T) {
-	file := renderContent(t, newTypicalContent(), api.CvTemplateIDCompact)
+	file := renderContent(t, cvtest.NewTypicalContent(), api.CvTemplateIDCompact)
 
 	links := file.runTool("pdfinfo", "-url", file.path)
 

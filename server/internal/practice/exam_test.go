@@ -13,6 +13,7 @@ import (
 	"jalon.app/server/internal/apptest"
 	"jalon.app/server/internal/content"
 	"jalon.app/server/internal/content/bank"
+	"jalon.app/server/internal/content/contenttest"
 	"jalon.app/server/internal/practice"
 )
 
@@ -43,7 +44,7 @@ func TestExamKeepsGroupsWhole(t *testing.T) {
 func TestCFAExamFollowsTheTopicWeights(t *testing.T) {
 	var batch content.Batch
 	for _, topic := range content.ExamCFA.Parts() {
-		batch.Questions = append(batch.Questions, newQuestions("cfa", content.ExamCFA, topic, 20)...)
+		batch.Questions = append(batch.Questions, contenttest.NewQuestions("cfa", content.ExamCFA, topic, 20)...)
 	}
 	student := newServerWithBatch(t, batch).NewStudent()
 

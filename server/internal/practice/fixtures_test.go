@@ -24,45 +24,12 @@ func importBatch(t testing.TB, server *apptest.Server, batch content.Batch) {
 	require.NoError(t, err)
 }
 
-func newQuestions(prefix string, exam content.Exam, part string, count int) []content.QuestionInput {
-	questions := make([]content.QuestionInput, count)
-	for index := range questions {
-		questions[index] = contenttest.NewQuestion(fmt.Sprintf("%s-%s-%d", prefix, part, index), exam, part)
-	}
-	return questions
-}
-
 func newVariants(templateID string, count int) []content.QuestionInput {
-	variants := newQuestions(templateID, content.ExamTOEIC, "5", count)
+	variants := contenttest.NewQuestions(templateID, content.ExamTOEIC, "5", count)
 	for index := range variants {
 		variants[index].TemplateID = templateID
 	}
 	return variants
-}
-
-// newCollection returns exactly one full TOEIC exam.
-func newCollection(name string) content.Batch {
-	var batch content.Batch
-	for part, count := range map[string]int{"1": 6, "2": 25, "5": 30} {
-		for _, question := range newQuestions(name, content.ExamTOEIC, part, count) {
-			question.Collection = name
-			batch.Questions = append(batch.Questions, question)
-		}
-	}
-	for _, shape := range []struct {
-		part             string
-		size, groupCount int
-	}{{"3", 3, 13}, {"4", 3, 10}, {"6", 4, 4}, {"7", 2, 4}, {"7", 3, 3}, {"7", 4, 3}, {"7", 5, 5}} {
-		for index := range shape.groupCount {
-			group := contenttest.NewGroup(fmt.Sprintf("%s-%s-%d-%d", name, shape.part, shape.size, index), shape.part, shape.size)
-			group.Collection = name
-			if shape.size == 5 {
-				group.Passage += "\n\n---\n\nSecond text"
-			}
-			batch.Groups = append(batch.Groups, group)
-		}
-	}
-	return batch
 }
 
 func newServerWithBatch(t *testing.T, batch content.Batch) *apptest.Server {
@@ -75,12 +42,12 @@ func newServerWithBatch(t *testing.T, batch content.Batch) *apptest.Server {
 
 func newServerWithPart5(t *testing.T, questionCount int) *apptest.Server {
 	t.Helper()
-	return newServerWithBatch(t, content.Batch{Questions: newQuestions("authored", content.ExamTOEIC, "5", questionCount)})
+	return newServerWithBatch(t, content.Batch{Questions: contenttest.NewQuestions("authored", content.ExamTOEIC, "5", questionCount)})
 }
 
 func newServerWithExam(t *testing.T) *apptest.Server {
 	t.Helper()
-	return newServerWithBatch(t, newCollection("toeic-1"))
+	return newServerWithBatch(t, contenttest.NewCollection("toeic-1"))
 }
 
 func requestSet(client *apptest.Client, questionCount int) *apptest.Response {

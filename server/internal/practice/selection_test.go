@@ -12,6 +12,7 @@ import (
 	"jalon.app/server/internal/api"
 	"jalon.app/server/internal/apptest"
 	"jalon.app/server/internal/content"
+	"jalon.app/server/internal/content/contenttest"
 )
 
 func countContaining(stems []string, text string) int {
@@ -32,7 +33,7 @@ func TestSetPrefersUnseenQuestions(t *testing.T) {
 }
 
 func TestAuthoredQuestionsComeBeforeVariants(t *testing.T) {
-	questions := slices.Concat(newVariants("a", 5), newVariants("b", 5), newQuestions("authored", content.ExamTOEIC, "5", 2))
+	questions := slices.Concat(newVariants("a", 5), newVariants("b", 5), contenttest.NewQuestions("authored", content.ExamTOEIC, "5", 2))
 
 	set := startSet(newServerWithBatch(t, content.Batch{Questions: questions}).NewStudent(), 2)
 
@@ -88,7 +89,7 @@ func TestSetNeverRevealsAQuestionOfTheRunningExam(t *testing.T) {
 func TestFullExamsTakeTheCollectionsInOrderWhileSetsTakeTheLast(t *testing.T) {
 	server := newServerWithBatch(t, content.Batch{Questions: newVariants("a", 5)})
 	for _, name := range []string{"toeic-3", "toeic-1", "toeic-2"} {
-		importBatch(t, server, newCollection(name))
+		importBatch(t, server, contenttest.NewCollection(name))
 	}
 	student := server.NewPremiumStudent()
 

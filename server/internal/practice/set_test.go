@@ -11,6 +11,7 @@ import (
 	"jalon.app/server/internal/api"
 	"jalon.app/server/internal/apptest"
 	"jalon.app/server/internal/content"
+	"jalon.app/server/internal/content/contenttest"
 )
 
 func TestSetCarriesItsSolutions(t *testing.T) {
@@ -98,7 +99,7 @@ func TestQ2CorrectionLeavesAFinishedAttemptUnchanged(t *testing.T) {
 	server := newServerWithPart5(t, 10)
 	student := server.NewStudent()
 	expected := reloadAttempt(student, completeSet(student, 10, correctOption).ID)
-	corrected := newQuestions("authored", content.ExamTOEIC, "5", 10)
+	corrected := contenttest.NewQuestions("authored", content.ExamTOEIC, "5", 10)
 	for index := range corrected {
 		corrected[index].CorrectIndex = 3
 	}
