@@ -19,15 +19,8 @@ func searchListings(client *apptest.Client, query string) api.HousingSearchPage 
 	return apptest.Decode[api.HousingSearchPage](client.Get("/housing-listings?" + query))
 }
 
-// insertListings publishes rowCount listings: a quarter in Paris, the others in 200 cities, at 300 to 1,299 euros.
 func insertListings(t testing.TB, f housingtest.Fixture, rowCount int) {
-	require.NoError(t, f.Query().Exec(`INSERT INTO housing_listings
-		(id, publisher_id, state, title, city, rent_euros, surface_m2, description, created_at, published_at)
-		SELECT gen_random_uuid(), ?, 'published', 'Studio ' || n,
-			CASE WHEN n % 4 = 0 THEN 'Paris' ELSE 'Ville' || n % 200 END, 300 + abs(hashint4(n) % 1000), 20, repeat('Calme et lumineux. ', 20),
-			published_at, published_at
-		FROM generate_series(1, ?) AS n, LATERAL (SELECT ?::timestamptz - n / 3 * interval '1 minute' AS published_at) AS dates`,
-		f.Publisher.User.ID, rowCount, f.Now()).Error)
+	require.NoError(t, housingtest.InsertListings(f.Query(), []uuid.UUID{f.Publisher.User.ID}, rowCount, f.Now()))
 }
 
 func TestJ1CitySpellingsFindListing(t *testing.T) {

@@ -29,6 +29,7 @@ const (
 // candidatesQuery offers one variant of each template. Its ranking is: unseen authored items, unseen variants of
 // unseen templates, other unseen variants, then what was seen longest ago. Items of an attempt in progress count as
 // just seen, and those of a running exam are left out, since a set would reveal their solutions.
+// A LIMIT for each shape avoids sorting the whole bank, and the "C" collation avoids locale comparisons.
 const candidatesQuery = `
 WITH seen AS (
     SELECT item_id AS id, max(seen_at) AS seen_at, bool_or(is_in_exam) AS is_in_exam FROM (
@@ -39,7 +40,7 @@ WITH seen AS (
     ) sightings GROUP BY item_id
 ), items AS MATERIALIZED (
     SELECT published.*, seen_at FROM (
-        SELECT id, part, template_id, collection, question_count, text_count > 1 AS has_multiple_texts
+        SELECT id, part COLLATE "C", template_id COLLATE "C", collection, question_count, text_count > 1 AS has_multiple_texts
         FROM question_groups WHERE status = 'published' AND exam = @exam AND part = ANY(@parts)
         UNION ALL
         SELECT id, part, template_id, collection, 1, false
@@ -54,11 +55,14 @@ WITH seen AS (
                     (array_agg(id))[1 + floor(random() * count(*))]),
            part, template_id, '', question_count, has_multiple_texts, max(seen_at),
            CASE WHEN count(seen_at) < count(*) THEN 1 ELSE 2 END, random()
-    FROM items WHERE template_id <> '' GROUP BY part, template_id, question_count, has_multiple_texts
+    FROM items WHERE template_id <> '' GROUP BY template_id, part, question_count, has_multiple_texts
 )
-SELECT id, part, template_id, question_count, has_multiple_texts FROM (
-    SELECT *, row_number() OVER (PARTITION BY part COLLATE "C", question_count, has_multiple_texts ORDER BY %[1]s) AS rank FROM offers
-) ranked WHERE rank <= @limit ORDER BY %[1]s`
+SELECT id, part, template_id, question_count, has_multiple_texts
+FROM (SELECT DISTINCT part, question_count, has_multiple_texts FROM offers) shapes, LATERAL (
+    SELECT id, template_id, tier, seen_at, collection, draw FROM offers
+    WHERE question_count = shapes.question_count AND part = shapes.part AND has_multiple_texts = shapes.has_multiple_texts
+    ORDER BY %[1]s LIMIT @limit
+) best ORDER BY %[1]s`
 
 // listCandidates returns the best items of each part and size, best first.
 func listCandidates(
