@@ -12,3 +12,7 @@ CREATE INDEX question_groups_by_search_words ON question_groups USING gin (searc
 -- The console lists a group once, as its first question.
 CREATE INDEX questions_for_console ON questions (created_at, id)
     INCLUDE (exam, part, status, awaits_audio, group_id) WHERE position = 1;
+
+-- The console's overview counts from this index alone. Its condition is content.IsListedSQL.
+CREATE INDEX questions_for_overview ON questions (status, awaits_audio)
+    WHERE group_id IS NOT NULL OR part NOT IN ('3', '4', '6', '7');

@@ -41,6 +41,18 @@ type User struct {
 	DeletionRequestedAt *time.Time
 }
 
+// UserColumns selects every field of User, in the order of ListScanTargets.
+const UserColumns = `users.id, email, display_name, role, study_level, city, target_exam, language, email_notifications,
+	terms_accepted_at, premium_until, streak_days, last_active_date, users.created_at, suspended_at, deletion_requested_at`
+
+// ListScanTargets returns a pointer to each field. Every request reads its user, so this replaces GORM's reflection there.
+func (u *User) ListScanTargets() []any {
+	return []any{
+		&u.ID, &u.Email, &u.DisplayName, &u.Role, &u.StudyLevel, &u.City, &u.TargetExam, &u.Language, &u.EmailNotifications,
+		&u.TermsAcceptedAt, &u.PremiumUntil, &u.StreakDays, &u.LastActiveDate, &u.CreatedAt, &u.SuspendedAt, &u.DeletionRequestedAt,
+	}
+}
+
 // ClosureHook hides what a user published, in the transaction that closes the account.
 type ClosureHook func(ctx context.Context, userID uuid.UUID) error
 

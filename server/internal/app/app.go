@@ -35,6 +35,7 @@ type App struct {
 
 	moderationTargets moderation.Targets
 	homeSections      []home.Section
+	homeCounters      []home.Counter
 	closureHooks      []account.ClosureHook
 }
 

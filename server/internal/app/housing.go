@@ -21,7 +21,7 @@ func (a *App) wireHousing() housingRoutes {
 	messages := &messaging.Handler{DB: a.DB, Now: a.Now, Events: a.Events, ModerationQueue: a.ModerationQueue}
 	a.moderationTargets[api.ModerationTargetTypeHousing] = housing.ModerationTarget{Listings: listings}
 	a.moderationTargets[api.ModerationTargetTypeMessage] = messaging.ModerationTarget{Messages: messages}
-	a.homeSections = append(a.homeSections, messages.FillHome)
+	a.homeCounters = append(a.homeCounters, messages.CountForHome)
 	a.closureHooks = append(a.closureHooks, listings.CloseAllOf)
 	return housingRoutes{listings, messages}
 }

@@ -39,7 +39,8 @@ func (a *App) wireOffer() offerRoutes {
 
 	a.moderationTargets[api.ModerationTargetTypeOffer] = offer.ModerationTarget{Offers: a.Offers}
 	a.moderationTargets[api.ModerationTargetTypeRecruiterRequest] = recruiter.ModerationTarget{DB: a.DB, Events: a.Events}
-	a.homeSections = append(a.homeSections, a.Offers.FillHome, a.Applications.FillHome)
+	a.homeSections = append(a.homeSections, a.Offers.FillHome)
+	a.homeCounters = append(a.homeCounters, a.Applications.CountForHome)
 	a.closureHooks = append(a.closureHooks, a.Offers.CloseAllOf, recruiters.DequeueRequestOf)
 	a.Jobs = append(a.Jobs,
 		jobs.Job{Name: offer.AlertJobName, Interval: 5 * time.Minute, Run: a.Offers.SendAlerts},

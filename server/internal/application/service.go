@@ -7,6 +7,7 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"jalon.app/server/internal/account"
@@ -112,10 +113,7 @@ func (s *Service) PurgeOld(ctx context.Context) error {
 	return nil
 }
 
-// FillHome counts the user's applications.
-func (s *Service) FillHome(ctx context.Context, user *account.User, summary *api.Home) error {
-	if err := s.DB.With(ctx).Raw("SELECT count(*) FROM applications WHERE user_id = ?", user.ID).Scan(&summary.ApplicationCount).Error; err != nil {
-		return fmt.Errorf("count applications of user %s: %w", user.ID, err)
-	}
-	return nil
+// CountForHome is the home.Counter of the user's applications.
+func (s *Service) CountForHome(user *account.User, summary *api.Home) (clause.Expr, *int) {
+	return gorm.Expr("SELECT count(*) FROM applications WHERE user_id = ?", user.ID), &summary.ApplicationCount
 }

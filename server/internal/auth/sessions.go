@@ -2,13 +2,13 @@ package auth
 
 import (
 	"context"
+	"database/sql"
 	"errors"
 	"fmt"
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"jalon.app/server/internal/account"
 	"jalon.app/server/internal/calendar"
@@ -18,6 +18,8 @@ import (
 )
 
 const sessionLifetime = 365 * 24 * time.Hour
+
+const selectSessionUser = "SELECT " + account.UserColumns + ", revoked_at FROM sessions JOIN users ON users.id = user_id WHERE sessions.id = ?"
 
 type session struct {
 	ID        uuid.UUID
@@ -51,26 +53,22 @@ func (s *Sessions) Authenticate(ctx context.Context, token string) (*account.Use
 	if err != nil {
 		return nil, err
 	}
-	var row struct {
-		account.User
-		RevokedAt *time.Time
-	}
-	err = s.DB.With(ctx).
-		Raw("SELECT users.*, revoked_at FROM sessions JOIN users ON users.id = user_id WHERE sessions.id = ?", sessionID).
-		Take(&row).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
+	var user account.User
+	var revokedAt *time.Time
+	err = s.DB.With(ctx).Raw(selectSessionUser, sessionID).Row().Scan(append(user.ListScanTargets(), &revokedAt)...)
+	if errors.Is(err, sql.ErrNoRows) {
 		return nil, problem.ErrUnauthenticated
 	}
 	if err != nil {
 		return nil, fmt.Errorf("load session %s: %w", sessionID, err)
 	}
-	if err := row.CheckActive(); err != nil {
+	if err := user.CheckActive(); err != nil {
 		return nil, err
 	}
-	if row.RevokedAt != nil {
+	if revokedAt != nil {
 		return nil, problem.ErrUnauthenticated
 	}
-	return &row.User, nil
+	return &user, nil
 }
 
 // Revoke ends the session of token, which belongs to userID.

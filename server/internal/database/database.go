@@ -6,6 +6,7 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/logger"
@@ -18,7 +19,8 @@ type DB struct {
 
 // Open connects to databaseURL with at most maxConnections connections.
 func Open(databaseURL string, maxConnections int) (*DB, error) {
-	pool, err := gorm.Open(postgres.Open(databaseURL), &gorm.Config{
+	dialector := postgres.New(postgres.Config{DSN: databaseURL, OptionOpenDB: []stdlib.OptionOpenDB{stdlib.OptionAfterConnect(registerUUID)}})
+	pool, err := gorm.Open(dialector, &gorm.Config{
 		// GORM's logger would print query values; errors reach the request log instead.
 		Logger:                 logger.Discard,
 		SkipDefaultTransaction: true,

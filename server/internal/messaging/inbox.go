@@ -5,6 +5,8 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"jalon.app/server/internal/account"
 	"jalon.app/server/internal/api"
@@ -70,14 +72,8 @@ func (h *Handler) MarkMessagesRead(ctx context.Context, request api.MarkMessages
 	return api.MarkMessagesRead204Response{}, nil
 }
 
-// FillHome is the home.Section that counts unread messages.
-func (h *Handler) FillHome(ctx context.Context, user *account.User, summary *api.Home) error {
-	var unreadCount int64
-	err := h.DB.With(ctx).Model(&Message{}).
-		Where("to_id = ? AND read_at IS NULL AND from_id NOT IN ("+selectBlockedIDs+")", user.ID, user.ID).Count(&unreadCount).Error
-	if err != nil {
-		return fmt.Errorf("count unread messages: %w", err)
-	}
-	summary.UnreadMessageCount = int(unreadCount)
-	return nil
+// CountForHome is the home.Counter of unread messages.
+func (h *Handler) CountForHome(user *account.User, summary *api.Home) (clause.Expr, *int) {
+	query := "SELECT count(*) FROM messages WHERE to_id = ? AND read_at IS NULL AND from_id NOT IN (" + selectBlockedIDs + ")"
+	return gorm.Expr(query, user.ID, user.ID), &summary.UnreadMessageCount
 }

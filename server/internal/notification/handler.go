@@ -5,6 +5,8 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"jalon.app/server/internal/account"
 	"jalon.app/server/internal/api"
@@ -60,12 +62,7 @@ func (h *Handler) MarkNotificationRead(ctx context.Context, request api.MarkNoti
 	return api.MarkNotificationRead204Response{}, nil
 }
 
-// FillHome is the home.Section that counts unread notifications.
-func (h *Handler) FillHome(ctx context.Context, user *account.User, summary *api.Home) error {
-	var unreadCount int64
-	if err := h.Notifications.DB.With(ctx).Model(&Notification{}).Where("user_id = ? AND read_at IS NULL", user.ID).Count(&unreadCount).Error; err != nil {
-		return fmt.Errorf("count unread notifications: %w", err)
-	}
-	summary.UnreadNotificationCount = int(unreadCount)
-	return nil
+// CountForHome is the home.Counter of unread notifications.
+func (h *Handler) CountForHome(user *account.User, summary *api.Home) (clause.Expr, *int) {
+	return gorm.Expr("SELECT count(*) FROM notifications WHERE user_id = ? AND read_at IS NULL", user.ID), &summary.UnreadNotificationCount
 }

@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"jalon.app/server/internal/account"
 	"jalon.app/server/internal/api"
@@ -27,13 +28,16 @@ type Handler struct {
 	Accounts *account.Service
 }
 
-// FillHome sets the number of cards due today and the note to resume.
+// FillHome sets the note to resume.
 func (h *Handler) FillHome(ctx context.Context, user *account.User, summary *api.Home) (err error) {
-	if summary.DueCardCount, err = h.countDueCards(ctx, user.ID); err != nil {
-		return err
-	}
 	summary.Reading, err = h.findUnfinishedReading(ctx, user.ID)
 	return err
+}
+
+// CountForHome is the home.Counter of the cards due today.
+func (h *Handler) CountForHome(user *account.User, summary *api.Home) (clause.Expr, *int) {
+	query := "SELECT count(*) FROM card_schedules WHERE user_id = ? AND due_at < ?"
+	return gorm.Expr(query, user.ID, calendar.GetNextMidnight(h.Now())), &summary.DueCardCount
 }
 
 // clampClientTime limits the value of a client's timestamp field to now, so that a fast clock cannot outrank later writes.

@@ -10,7 +10,6 @@ import (
 
 	"jalon.app/server/internal/account"
 	"jalon.app/server/internal/api"
-	"jalon.app/server/internal/calendar"
 	"jalon.app/server/internal/database"
 	"jalon.app/server/internal/pagination"
 	"jalon.app/server/internal/problem"
@@ -156,14 +155,4 @@ func (h *Handler) recomputeSchedule(ctx context.Context, userID, cardID uuid.UUI
 		return schedule, fmt.Errorf("store schedule of card %s: %w", cardID, err)
 	}
 	return schedule, nil
-}
-
-func (h *Handler) countDueCards(ctx context.Context, userID uuid.UUID) (int, error) {
-	var dueCount int64
-	err := h.DB.With(ctx).Model(&cardSchedule{}).
-		Where("user_id = ? AND due_at < ?", userID, calendar.GetNextMidnight(h.Now())).Count(&dueCount).Error
-	if err != nil {
-		return 0, fmt.Errorf("count due cards of user %s: %w", userID, err)
-	}
-	return int(dueCount), nil
 }
