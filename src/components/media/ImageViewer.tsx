@@ -3,7 +3,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Modal, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
@@ -56,8 +55,7 @@ function ImagePager({
       animationType="fade"
       onRequestClose={onClose}
     >
-      {/* On Android, a modal is outside the app's gesture root. */}
-      <GestureHandlerRootView
+      <View
         onAccessibilityEscape={onClose}
         style={[
           styles.viewer,
@@ -97,7 +95,6 @@ function ImagePager({
             <ZoomableView
               width={width}
               height={height}
-              isZoomed={zoomedUrls[url] ?? false}
               onZoomChange={isZoomed =>
                 setZoomedUrls(previous => ({ ...previous, [url]: isZoomed }))
               }
@@ -132,7 +129,7 @@ function ImagePager({
             />
           </Row>
         )}
-      </GestureHandlerRootView>
+      </View>
     </Modal>
   );
 }

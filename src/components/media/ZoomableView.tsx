@@ -1,102 +1,119 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import {
-  GestureDetector,
-  usePanGesture,
-  usePinchGesture,
-  useSimultaneousGestures,
-  useTapGesture,
-} from 'react-native-gesture-handler';
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+} from 'react-native';
 import Animated, {
   clamp,
   useAnimatedStyle,
   useSharedValue,
-  withTiming,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 
 const MAX_SCALE = 4;
-const DOUBLE_TAP_SCALE = 2.5;
 
 interface ZoomableViewProps {
   width: number;
   height: number;
-  /** Enables panning. The parent disables its own scrolling meanwhile. */
-  isZoomed: boolean;
+  /** The parent must disable its own scrolling while `isZoomed` is true. */
   onZoomChange: (isZoomed: boolean) => void;
   children: ReactNode;
 }
 
+interface TouchSample {
+  touchCount: number;
+  x: number;
+  y: number;
+  distance: number;
+}
+
+/** Returns the midpoint of the first two touches, and the distance between them. */
+function sampleTouches({ nativeEvent }: GestureResponderEvent): TouchSample {
+  const [first = nativeEvent, second = first] = nativeEvent.touches;
+  return {
+    touchCount: nativeEvent.touches.length,
+    x: (first.pageX + second.pageX) / 2,
+    y: (first.pageY + second.pageY) / 2,
+    distance: Math.hypot(
+      first.pageX - second.pageX,
+      first.pageY - second.pageY,
+    ),
+  };
+}
+
 /** Limits `offset` so that content of `size`, enlarged by `scale`, still covers its frame. */
 function clampOffset(offset: number, size: number, scale: number): number {
-  'worklet';
   const maxOffset = (size * (scale - 1)) / 2;
   return clamp(offset, -maxOffset, maxOffset);
 }
 
-/** Zooms on a pinch or a double tap. `ScrollView`'s own zoom exists on iOS only. */
-export function ZoomableView({
+/** Zooms on a pinch. `ScrollView`'s own zoom exists on iOS only. */
+export function ZoomableView(props: ZoomableViewProps): ReactElement {
+  return Platform.OS === 'ios' ? (
+    <ScrollView maximumZoomScale={MAX_SCALE} style={{ width: props.width }}>
+      {props.children}
+    </ScrollView>
+  ) : (
+    <PinchView {...props} />
+  );
+}
+
+function PinchView({
   width,
   height,
-  isZoomed,
   onZoomChange,
   children,
 }: ZoomableViewProps): ReactElement {
-  const scale = useSharedValue(1);
-  const offsetX = useSharedValue(0);
-  const offsetY = useSharedValue(0);
+  const zoom = useRef({ scale: 1, x: 0, y: 0 });
+  const displayedZoom = useSharedValue({ scale: 1, x: 0, y: 0 });
+  const lastSample = useRef<TouchSample>(undefined);
+  const zoomStyle = useAnimatedStyle(() => {
+    const { scale, x, y } = displayedZoom.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
 
-  const pinch = usePinchGesture({
-    onUpdate: ({ scaleChange }) => {
-      'worklet';
-      scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
-      offsetX.set(clampOffset(offsetX.get(), width, scale.get()));
-      offsetY.set(clampOffset(offsetY.get(), height, scale.get()));
-    },
-    onDeactivate: () => {
-      'worklet';
-      scheduleOnRN(onZoomChange, scale.get() > 1);
-    },
-  });
-  const pan = usePanGesture({
-    enabled: isZoomed,
-    averageTouches: true,
-    onUpdate: ({ changeX, changeY }) => {
-      'worklet';
-      offsetX.set(clampOffset(offsetX.get() + changeX, width, scale.get()));
-      offsetY.set(clampOffset(offsetY.get() + changeY, height, scale.get()));
-    },
-  });
-  const doubleTap = useTapGesture({
-    numberOfTaps: 2,
-    onActivate: ({ x, y }) => {
-      'worklet';
-      const nextScale = scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE;
-      scale.set(withTiming(nextScale));
-      // These offsets keep the tapped point under the finger.
-      offsetX.set(withTiming((width / 2 - x) * (nextScale - 1)));
-      offsetY.set(withTiming((height / 2 - y) * (nextScale - 1)));
-      scheduleOnRN(onZoomChange, nextScale > 1);
-    },
-  });
-  const gesture = useSimultaneousGestures(pinch, pan, doubleTap);
-  const zoomStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: offsetX.get() },
-      { translateY: offsetY.get() },
-      { scale: scale.get() },
-    ],
-  }));
+  function startTouch(event: GestureResponderEvent): void {
+    lastSample.current = sampleTouches(event);
+    if (lastSample.current.touchCount > 1) {
+      onZoomChange(true);
+    }
+  }
+
+  function updateZoom(event: GestureResponderEvent): void {
+    const previous = lastSample.current;
+    const sample = sampleTouches(event);
+    lastSample.current = sample;
+    if (previous?.touchCount !== sample.touchCount) {
+      return;
+    }
+    const ratio =
+      previous.distance > 0 ? sample.distance / previous.distance : 1;
+    const scale = clamp(zoom.current.scale * ratio, 1, MAX_SCALE);
+    zoom.current = {
+      scale,
+      x: clampOffset(zoom.current.x + sample.x - previous.x, width, scale),
+      y: clampOffset(zoom.current.y + sample.y - previous.y, height, scale),
+    };
+    displayedZoom.set({ ...zoom.current });
+  }
+
+  function endGesture(): void {
+    onZoomChange(zoom.current.scale > 1);
+  }
 
   return (
-    <GestureDetector
-      gesture={gesture}
-      touchAction={isZoomed ? 'none' : 'pan-x'}
+    <View
+      onStartShouldSetResponder={() => true}
+      onResponderStart={startTouch}
+      onResponderMove={updateZoom}
+      onResponderRelease={endGesture}
+      onResponderTerminate={endGesture}
+      style={[styles.frame, { width, height }]}
     >
-      <View style={[styles.frame, { width, height }]}>
-        <Animated.View style={zoomStyle}>{children}</Animated.View>
-      </View>
-    </GestureDetector>
+      <Animated.View style={zoomStyle}>{children}</Animated.View>
+    </View>
   );
 }
 
