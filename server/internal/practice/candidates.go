@@ -29,6 +29,7 @@ const (
 // candidatesQuery offers one variant of each template. Its ranking is: unseen authored items, unseen variants of
 // unseen templates, other unseen variants, then what was seen longest ago. Items of an attempt in progress count as
 // just seen, and those of a running exam are left out, since a set would reveal their solutions.
+// CFA calculations exist only as templates, so an unseen CFA template ranks with the authored items.
 // A LIMIT for each shape avoids sorting the whole bank, and the "C" collation avoids locale comparisons.
 const candidatesQuery = `
 WITH seen AS (
@@ -54,7 +55,7 @@ WITH seen AS (
     SELECT COALESCE((array_agg(id) FILTER (WHERE seen_at IS NULL))[1 + floor(random() * (count(*) - count(seen_at)))],
                     (array_agg(id))[1 + floor(random() * count(*))]),
            part, template_id, '', question_count, has_multiple_texts, max(seen_at),
-           CASE WHEN count(seen_at) < count(*) THEN 1 ELSE 2 END, random()
+           CASE WHEN @exam = 'CFA' AND count(seen_at) = 0 THEN 0 WHEN count(seen_at) < count(*) THEN 1 ELSE 2 END, random()
     FROM items WHERE template_id <> '' GROUP BY template_id, part, question_count, has_multiple_texts
 )
 SELECT id, part, template_id, question_count, has_multiple_texts

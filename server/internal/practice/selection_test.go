@@ -40,6 +40,20 @@ func TestAuthoredQuestionsComeBeforeVariants(t *testing.T) {
 	assert.Equal(t, 2, countContaining(listStems(set), "authored"))
 }
 
+func TestFirstCFASetMixesCalculationsWithAuthoredQuestions(t *testing.T) {
+	calculations := contenttest.NewQuestions("calculation", content.ExamCFA, "equity", 20)
+	for index := range calculations {
+		calculations[index].TemplateID = calculations[index].ExternalID
+	}
+	questions := slices.Concat(calculations, contenttest.NewQuestions("authored", content.ExamCFA, "equity", 20))
+	student := newServerWithBatch(t, content.Batch{Questions: questions}).NewStudent()
+
+	set := apptest.Decode[api.Attempt](student.Post("/attempts", apptest.Object{"exam": "CFA", "mode": "practice", "part": "equity", "questionCount": 20}))
+
+	assert.Positive(t, countContaining(listStems(set), "calculation"))
+	assert.Positive(t, countContaining(listStems(set), "authored"))
+}
+
 func TestSetPrefersUnseenTemplates(t *testing.T) {
 	server := newServerWithBatch(t, content.Batch{Questions: newVariants("seen", 20)})
 	student := server.NewStudent()
