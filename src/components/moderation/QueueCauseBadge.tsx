@@ -38,8 +38,6 @@ export function QueueCauseBadge({
         />
       );
     case 'blockedTerm':
-      return (
-        <Badge tone="danger" icon={EyeOff} label={t('cause.blockedTerm')} />
-      );
+      return <Badge tone="danger" icon={Flag} label={t('cause.blockedTerm')} />;
   }
 }
