@@ -67,7 +67,7 @@ func (h *Handler) ListOwnOffers(ctx context.Context, request api.ListOwnOffersRe
 		Select("id, title, company_name, city, contract_type, state, rejection_reason, expires_on, created_at, counts.*").
 		Joins(`CROSS JOIN LATERAL (
 			SELECT count(*) AS application_count, count(*) FILTER (WHERE status = 'sent') AS new_application_count
-			FROM applications JOIN users ON users.id = user_id WHERE offer_id = offers.id AND deletion_requested_at IS NULL
+			FROM applications WHERE offer_id = offers.id AND user_id NOT IN (SELECT id FROM users WHERE deletion_requested_at IS NOT NULL)
 		) AS counts`).
 		Where("recruiter_id = ?", account.GetCaller(ctx).ID).
 		Scopes(pagination.OrderNewestFirst(cursor, "created_at", "id")).Scan(&rows).Error
