@@ -5352,6 +5352,7 @@ components:
         - comments
         - blockedTerms
         - queuedAt
+        - contentHash
       properties:
         targetType:
           $ref: "#/components/schemas/ModerationTargetType"
@@ -5392,6 +5393,9 @@ components:
         queuedAt:
           type: string
           format: date-time
+        contentHash:
+          type: string
+          description: Changes when the author edits what this item shows.
     ModerationQueuePage:
       type: object
       required:
@@ -5427,6 +5431,10 @@ components:
           type: string
           maxLength: 500
           description: Required to reject or remove. The author reads it.
+        contentHash:
+          type: string
+          maxLength: 64
+          description: The queue item's. The decision is refused if the item has changed since.
     AuditAction:
       type: string
       enum:

@@ -80,6 +80,7 @@ export function createQueueItem(
     comments: [],
     blockedTerms: [],
     queuedAt: CONTRIBUTION.createdAt,
+    contentHash: 'hash-1',
     ...overrides,
   };
 }

@@ -217,7 +217,7 @@ components:
         count: { type: integer }
     ModerationQueueItem:
       type: object
-      required: [targetType, targetId, cause, title, context, body, imageUrls, isAuthorSuspended, reportCount, reasons, comments, blockedTerms, queuedAt]
+      required: [targetType, targetId, cause, title, context, body, imageUrls, isAuthorSuspended, reportCount, reasons, comments, blockedTerms, queuedAt, contentHash]
       properties:
         targetType: { $ref: '#/components/schemas/ModerationTargetType' }
         targetId: { type: string, format: uuid }
@@ -233,6 +233,7 @@ components:
         comments: { type: array, description: The latest comments of reporters., items: { type: string } }
         blockedTerms: { type: array, items: { type: string } }
         queuedAt: { type: string, format: date-time }
+        contentHash: { type: string, description: Changes when the author edits what this item shows. }
     ModerationQueuePage:
       type: object
       required: [items, counts]
@@ -251,6 +252,7 @@ components:
         targetId: { type: string, format: uuid }
         decision: { $ref: '#/components/schemas/ModerationDecisionType' }
         reason: { type: string, maxLength: 500, description: Required to reject or remove. The author reads it. }
+        contentHash: { type: string, maxLength: 64, description: The queue item's. The decision is refused if the item has changed since. }
     AuditAction:
       type: string
       enum: [publish, reject, restore, remove, suspend, reinstate, addBlockedTerm, deleteBlockedTerm]

@@ -171,3 +171,16 @@ func TestEditingDeletesOnlyThePhotosThatNoListingShows(t *testing.T) {
 	f.Student.Get(sharedURL).RequireSuccess()
 	f.Student.Get(removedURL).RequireProblem(http.StatusNotFound, "notFound")
 }
+
+func TestListingEditedAfterTheEditorReadItIsNotPublished(t *testing.T) {
+	f := newFixture(t)
+	listing := f.CreateListing(nil)
+	readItem := apptest.Decode[api.ModerationQueuePage](f.Editor.Get("/moderation/queue")).Items[0]
+	f.Publisher.Put("/housing-listings/"+listing.ID.String(), housingtest.NewInput(apptest.Object{"title": "Virement avant visite"})).RequireSuccess()
+
+	response := f.Editor.Post("/moderation/decisions", apptest.Object{
+		"targetType": "housing", "targetId": listing.ID, "decision": "publish", "contentHash": readItem.ContentHash,
+	})
+
+	response.RequireProblem(http.StatusConflict, "decisionNotApplicable")
+}

@@ -60,6 +60,9 @@ func (h *Handler) applyDecision(ctx context.Context, input *api.ModerationDecisi
 	if len(items) == 0 {
 		return Item{}, problem.ErrNotFound
 	}
+	if input.ContentHash != nil && *input.ContentHash != items[0].hashContent() {
+		return Item{}, ErrDecisionNotApplicable
+	}
 	if input.Decision == api.ModerationDecisionTypeRestore {
 		if err := h.checkRestorable(ctx, input); err != nil {
 			return Item{}, err

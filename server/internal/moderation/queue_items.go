@@ -32,7 +32,8 @@ func (h *Handler) describeEntries(ctx context.Context, entries []moderationEntry
 		}
 		queueItem := api.ModerationQueueItem{
 			TargetType: entry.TargetType, TargetID: entry.TargetID, Cause: api.ModerationCause(entry.Cause), QueuedAt: entry.CreatedAt,
-			Title: item.Title, Context: item.Context, Body: item.Body, ImageUrls: append([]string{}, item.ImageURLs...),
+			ContentHash: item.hashContent(),
+			Title:       item.Title, Context: item.Context, Body: item.Body, ImageUrls: append([]string{}, item.ImageURLs...),
 			ReportCount: len(reports[key]), Reasons: countReasons(reports[key]), Comments: listComments(reports[key]), BlockedTerms: []string{},
 		}
 		if item.AuthorID != nil && authors[*item.AuthorID] != nil {

@@ -3,6 +3,8 @@ package moderation
 
 import (
 	"context"
+	"crypto/sha256"
+	"fmt"
 	"net/http"
 	"time"
 
@@ -26,6 +28,10 @@ type Item struct {
 	Body      string
 	ImageURLs []string
 	CreatedAt time.Time
+}
+
+func (i Item) hashContent() string {
+	return fmt.Sprintf("%x", sha256.Sum256(fmt.Appendf(nil, "%q %q %q %q", i.Title, i.Context, i.Body, i.ImageURLs)))
 }
 
 // Target is implemented by each feature for its type of item.

@@ -22,13 +22,14 @@ export function QueueActions({
 }: QueueActionsProps): ReactElement {
   const { t } = useTranslation('moderation');
   const { mutateAsync, isPending } = useDecision();
-  const { targetType, targetId, title, cause } = item;
+  const { targetType, targetId, title, cause, contentHash } = item;
 
   function acceptItem(): void {
     mutateAsync({
       targetType,
       targetId,
       decision: cause === 'pending' ? 'publish' : 'restore',
+      contentHash,
     }).then(
       () => showToast(t('decision.done'), { tone: 'success' }),
       showErrorToast,

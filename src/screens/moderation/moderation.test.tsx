@@ -60,6 +60,17 @@ test.each([
   expect(request.body.decision).toBe(expected);
 });
 
+test('accepting an item names the content that the editor read', async () => {
+  const { api } = await renderQueue();
+
+  await pressControl('Restore: Cheap certificates');
+
+  const request = await waitForRequest(() =>
+    api.getRequests('post', '/moderation/decisions'),
+  );
+  expect(request.body.contentHash).toBe('hash-1');
+});
+
 test('a removal needs a reason', async () => {
   const { api } = await renderQueue();
   await pressControl('Remove: Cheap certificates');
