@@ -15,19 +15,17 @@ const (
 )
 
 func applyTimeout(c *gin.Context) {
-	parent, timeout := c.Request.Context(), requestTimeout
+	timeout := requestTimeout
 	if current := getOperation(c); current.uploadLimit > 0 || current.isDownload {
 		timeout = transferTimeout
-	} else if c.Request.Method == http.MethodGet {
-		// A read finishes although its client left. Cancelling a query closes its PostgreSQL connection,
-		// or returns it to the pool with a pending read error, which then fails another user's request.
-		parent = context.WithoutCancel(parent)
 	}
 	if c.Request.Method != http.MethodGet {
 		// Fails only for a writer without a connection, which has no slow client to guard against.
 		_ = http.NewResponseController(c.Writer).SetReadDeadline(time.Now().Add(timeout))
 	}
-	ctx, cancel := context.WithTimeout(parent, timeout)
+	// A request finishes although its client left. Cancelling a query closes its PostgreSQL connection,
+	// or returns it to the pool with a pending read error, which then fails another user's request.
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(c.Request.Context()), timeout)
 	defer cancel()
 	c.Request = c.Request.WithContext(ctx)
 	c.Next()

@@ -18,3 +18,12 @@ func TestReadFinishesAfterItsClientLeft(t *testing.T) {
 
 	assert.Equal(t, http.StatusOK, response.Status)
 }
+
+func TestWriteFinishesAfterItsClientLeft(t *testing.T) {
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	response := apptest.NewServer(t).NewStudent().WithContext(ctx).Patch("/me", apptest.Object{"city": "Lille"})
+
+	assert.Equal(t, http.StatusOK, response.Status)
+}
