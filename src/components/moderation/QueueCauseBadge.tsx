@@ -1,5 +1,4 @@
 import Clock from 'lucide-react-native/icons/clock';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
