@@ -16,6 +16,8 @@ export function useRecruiterRequest(): UseQueryResult<
   return useQuery({
     queryKey: QUERY_KEY,
     queryFn: ({ signal }) => api.get('/me/recruiter-request', { signal }),
+    // A cached "no request" can predate the request, and would leave the offer form without its company.
+    refetchOnMount: 'always',
   });
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { OfferForm } from '../../components/recruiter/OfferForm';
@@ -6,6 +6,7 @@ import { Screen, ScreenHeader, SkeletonList } from '../../components/ui';
 import { useOffer } from '../../hooks/queries/useOffers';
 import { useRecruiterRequest } from '../../hooks/queries/useRecruiterRequest';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/types';
 
 export function OfferFormScreen({
@@ -30,9 +31,15 @@ export function OfferFormScreen({
 
 function NewOfferForm({ header }: { header: ReactElement }): ReactElement {
   const { city } = useCurrentUser();
-  const { data, isLoading, isFetched } = useRecruiterRequest();
+  const { data, isFetching, isFetchedAfterMount } = useRecruiterRequest();
+  const [wasOnlineAtMount] = useState(useIsOnline());
   // The verified company is only a prefill, so the form also opens offline or after a failure.
-  if (isLoading && !isFetched) {
+  if (
+    !data?.request &&
+    wasOnlineAtMount &&
+    isFetching &&
+    !isFetchedAfterMount
+  ) {
     return (
       <Screen header={header}>
         <SkeletonList />

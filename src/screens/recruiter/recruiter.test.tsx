@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createApplication, createOffer } from '../../../dev/api/jobFixtures';
-import { renderScreen, TestApi } from '../../../dev/testing';
+import { closeApp, renderScreen, TestApi } from '../../../dev/testing';
 
 const user = { role: 'recruiter' };
 const request = {
@@ -102,6 +102,20 @@ test('an offer closes after a confirmation', async () => {
 
   await waitFor(() =>
     expect(api.getRequests('post', '/offers/{id}/close')).toHaveLength(1),
+  );
+});
+
+test('a new offer takes the verified company although the cache predates the request', async () => {
+  const api = new TestApi().on('get', '/me/recruiter-request', {});
+  const context = await renderScreen('RecruiterSpace', { api });
+  await screen.findByLabelText('SIRET');
+  await closeApp();
+  api.on('get', '/me/recruiter-request', { request });
+
+  await renderScreen('OfferForm', context);
+
+  expect(await screen.findByLabelText('Company')).toHaveDisplayValue(
+    request.companyName,
   );
 });
 
